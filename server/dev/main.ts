@@ -1,0 +1,62 @@
+import { existsSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { parseConfig } from '../src/config/app-config.js';
+import { createApp } from '../src/create-app.js';
+import { migrateDatabase } from '../src/database/migrate-database.js';
+import { TrainedImpactPredictor } from '../src/impact/trained-impact-predictor.js';
+import { exitWithError } from '../src/logging/exit-with-error.js';
+import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './database.js';
+import { type FakeUpstream, startUpstreamServer } from './upstream-server.js';
+
+const DATA_SOURCE_VARIABLES = [
+  'NEWS_FEED_URLS',
+  'COIN_CATALOG_URL',
+  'EXCHANGE_REST_URL',
+  'EXCHANGE_STREAM_URL',
+  'FIAT_RATES_URL',
+  'BITCOIN_RPC_URL',
+  'ETHEREUM_RPC_URL',
+];
+
+function createFakeDataSources(): FakeUpstream[] {
+  return [];
+}
+
+function createFakeServices(): FakeUpstream[] {
+  return [];
+}
+
+async function prepareDatabase(databaseUrl: string): Promise<void> {
+  const { values: flags } = parseArgs({ options: { reset: { type: 'boolean' } } });
+  const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  if (flags.reset) {
+    await dropDatabase(databaseName);
+  }
+  await createDatabaseIfMissing(databaseName);
+  await migrateDatabase(databaseUrl);
+}
+
+async function startDevServer(): Promise<void> {
+  if (existsSync('.env')) {
+    process.loadEnvFile();
+  }
+  const environment = { LOG_LEVEL: 'warn', ...process.env, DATABASE_URL: getDatabaseUrl() };
+  const { DATABASE_URL, HOST, PORT } = parseConfig(environment);
+  await prepareDatabase(DATABASE_URL);
+
+  const hasRealSource = DATA_SOURCE_VARIABLES.some((name) => process.env[name]);
+  const upstreams = [...createFakeServices(), ...(hasRealSource ? [] : createFakeDataSources())];
+  // The app's dev entry expects the fakes on the port after the API's.
+  const upstreamServer = await startUpstreamServer(upstreams, { host: HOST, port: PORT + 1 });
+
+  const config = parseConfig({ ...environment, ...upstreamServer.environment });
+  const app = await createApp({ config, impactPredictor: new TrainedImpactPredictor() });
+  app.enableCors({ methods: '*', exposedHeaders: ['Date', 'Retry-After'], maxAge: 600 });
+  app.enableShutdownHooks();
+  await app.listen(PORT, HOST);
+  console.log(
+    `API ready at http://localhost:${PORT} with ${hasRealSource ? 'real' : 'sample'} data.`,
+  );
+}
+
+await startDevServer().catch(exitWithError);

@@ -1,0 +1,116 @@
+CREATE TYPE "public"."auth_provider" AS ENUM('google', 'apple');--> statement-breakpoint
+CREATE TYPE "public"."theme" AS ENUM('dark', 'light');--> statement-breakpoint
+CREATE TYPE "public"."impact_magnitude" AS ENUM('low', 'medium', 'high');--> statement-breakpoint
+CREATE TYPE "public"."sentiment_label" AS ENUM('bearish', 'somewhat_bearish', 'neutral', 'somewhat_bullish', 'bullish');--> statement-breakpoint
+CREATE TYPE "public"."chain" AS ENUM('bitcoin', 'ethereum');--> statement-breakpoint
+CREATE TYPE "public"."whale_asset" AS ENUM('BTC', 'ETH', 'USDT', 'USDC', 'DAI', 'WBTC', 'WETH');--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_provider" "auth_provider" NOT NULL,
+	"provider_subject" text NOT NULL,
+	"display_currency" text DEFAULT 'USD' NOT NULL,
+	"theme" "theme" DEFAULT 'dark' NOT NULL,
+	"notify_stories" boolean DEFAULT false NOT NULL,
+	"notify_alerts" boolean DEFAULT true NOT NULL,
+	"is_premium" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_identity_unique" UNIQUE("auth_provider","provider_subject")
+);
+--> statement-breakpoint
+CREATE TABLE "coins" (
+	"id" text PRIMARY KEY NOT NULL,
+	"symbol" text NOT NULL,
+	"name" text NOT NULL,
+	"rank" integer,
+	"price_usd" numeric,
+	"change_24h_pct" numeric,
+	"high_24h" numeric,
+	"low_24h" numeric,
+	"volume_24h_usd" numeric,
+	"market_cap_usd" numeric,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "source_statuses" (
+	"name" text PRIMARY KEY NOT NULL,
+	"last_success_at" timestamp (3) with time zone,
+	"error" text
+);
+--> statement-breakpoint
+CREATE TABLE "fear_greed_readings" (
+	"date" date PRIMARY KEY NOT NULL,
+	"value" integer NOT NULL,
+	"computed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "price_points" (
+	"coin_id" text NOT NULL,
+	"ts" timestamp (3) with time zone NOT NULL,
+	"price_usd" numeric NOT NULL,
+	CONSTRAINT "price_points_coin_id_ts_pk" PRIMARY KEY("coin_id","ts")
+);
+--> statement-breakpoint
+CREATE TABLE "stories" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"summary" text NOT NULL,
+	"source_name" text NOT NULL,
+	"url" text NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"source_count" integer DEFAULT 1 NOT NULL,
+	"sentiment_score" numeric NOT NULL,
+	"sentiment_label" "sentiment_label" NOT NULL,
+	"breaking" boolean DEFAULT false NOT NULL,
+	"impact_magnitude" "impact_magnitude"
+);
+--> statement-breakpoint
+CREATE TABLE "story_coins" (
+	"story_id" uuid NOT NULL,
+	"coin_id" text NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "story_coins_story_id_coin_id_pk" PRIMARY KEY("story_id","coin_id")
+);
+--> statement-breakpoint
+CREATE TABLE "watch_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"coin_id" text NOT NULL,
+	"quote_currency" text NOT NULL,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "watch_items_pair_unique" UNIQUE("user_id","coin_id","quote_currency")
+);
+--> statement-breakpoint
+CREATE TABLE "whale_transfers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"chain" "chain" NOT NULL,
+	"asset" "whale_asset" NOT NULL,
+	"coin_id" text NOT NULL,
+	"amount" numeric NOT NULL,
+	"usd_value" numeric NOT NULL,
+	"from_label" text NOT NULL,
+	"to_label" text NOT NULL,
+	"tx_hash" text NOT NULL,
+	"ts" timestamp (3) with time zone NOT NULL,
+	"detected_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "price_points" ADD CONSTRAINT "price_points_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "story_coins" ADD CONSTRAINT "story_coins_story_id_stories_id_fk" FOREIGN KEY ("story_id") REFERENCES "public"."stories"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "story_coins" ADD CONSTRAINT "story_coins_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "stories_published_at_id_index" ON "stories" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "story_coins_coin_id_published_at_story_id_index" ON "story_coins" USING btree ("coin_id","published_at","story_id");--> statement-breakpoint
+CREATE INDEX "watch_items_coin_id_index" ON "watch_items" USING btree ("coin_id");--> statement-breakpoint
+CREATE INDEX "whale_transfers_ts_id_index" ON "whale_transfers" USING btree ("ts","id");

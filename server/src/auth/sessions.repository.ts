@@ -1,0 +1,34 @@
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { type Database, InjectDatabase } from '../database/database.js';
+import type { Principal } from './access.decorators.js';
+import { sessions, users } from './auth.tables.js';
+
+@Injectable()
+export class SessionsRepository {
+  constructor(@InjectDatabase() private readonly database: Database) {}
+
+  async insertSession(userId: string, tokenHash: string, now: Date): Promise<void> {
+    await this.database
+      .insert(sessions)
+      .values({ userId, tokenHash, createdAt: now, lastUsedAt: now });
+  }
+
+  async findSession(tokenHash: string): Promise<(Principal & { lastUsedAt: Date }) | undefined> {
+    const [session] = await this.database
+      .select({
+        userId: users.id,
+        sessionId: sessions.id,
+        isPremium: users.isPremium,
+        lastUsedAt: sessions.lastUsedAt,
+      })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(eq(sessions.tokenHash, tokenHash));
+    return session;
+  }
+
+  async updateLastUsedAt(sessionId: string, lastUsedAt: Date): Promise<void> {
+    await this.database.update(sessions).set({ lastUsedAt }).where(eq(sessions.id, sessionId));
+  }
+}

@@ -1,0 +1,53 @@
+import { hash, randomBytes } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { ApiError } from '../api/api-error.js';
+import type { Principal } from './access.decorators.js';
+import { SessionsRepository } from './sessions.repository.js';
+
+const TOKEN_BYTES = 32;
+const MAX_IDLE_DAYS = 180;
+
+/** A guest has neither a principal nor an error. */
+interface Authentication {
+  principal: Principal | null;
+  error?: ApiError;
+}
+
+@Injectable()
+export class SessionsService {
+  constructor(private readonly repository: SessionsRepository) {}
+
+  /** Returns the new session's bearer token. Only its hash is stored. */
+  async createSession(userId: string): Promise<string> {
+    const token = randomBytes(TOKEN_BYTES).toString('base64url');
+    await this.repository.insertSession(userId, hashToken(token), new Date());
+    return token;
+  }
+
+  async authenticate(authorizationHeader: string | undefined): Promise<Authentication> {
+    if (authorizationHeader === undefined) {
+      return { principal: null };
+    }
+    const token = authorizationHeader.replace(/^Bearer +/i, '');
+    const session = await this.repository.findSession(hashToken(token));
+    if (session === undefined) {
+      return { principal: null, error: new ApiError('session_unknown', 'No such session exists') };
+    }
+
+    const { lastUsedAt, ...principal } = session;
+    const now = new Date();
+    const idleDays = differenceInDays(now, lastUsedAt);
+    if (idleDays >= MAX_IDLE_DAYS) {
+      return { principal: null, error: new ApiError('session_expired', 'The session has expired') };
+    }
+    if (idleDays >= 1) {
+      await this.repository.updateLastUsedAt(principal.sessionId, now);
+    }
+    return { principal };
+  }
+}
+
+function hashToken(token: string): string {
+  return hash('sha256', token);
+}

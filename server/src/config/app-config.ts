@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
+const explorerUrlSchema = httpUrlSchema.includes('{hash}', { error: 'must contain {hash}' });
+
+function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
+  return z
+    .string()
+    .default('')
+    .transform((text) => text.split(/[\s,]+/).filter((item) => item !== ''))
+    .pipe(z.array(itemSchema));
+}
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  TRUSTED_PROXIES: createListSchema(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
+
+  NEWS_FEED_URLS: createListSchema(httpUrlSchema),
+
+  COIN_CATALOG_URL: httpUrlSchema.optional(),
+  EXCHANGE_REST_URL: httpUrlSchema.optional(),
+  EXCHANGE_STREAM_URL: z.url({ protocol: /^wss?$/, error: 'must be a ws or wss URL' }).optional(),
+  FIAT_RATES_URL: httpUrlSchema.optional(),
+  DATA_ATTRIBUTION: z.string().max(200).optional(),
+
+  BITCOIN_RPC_URL: httpUrlSchema.optional(),
+  ETHEREUM_RPC_URL: httpUrlSchema.optional(),
+  EXCHANGE_WALLETS_FILE: z.string().optional(),
+  BITCOIN_EXPLORER_URL: explorerUrlSchema.optional(),
+  ETHEREUM_EXPLORER_URL: explorerUrlSchema.optional(),
+
+  PUSH_GATEWAY_URL: httpUrlSchema.optional(),
+  PUSH_IOS_TOPIC: z.string().default('app.candlewire'),
+
+  GOOGLE_CLIENT_IDS: createListSchema(z.string()),
+  GOOGLE_JWKS_URL: httpUrlSchema.default('https://www.googleapis.com/oauth2/v3/certs'),
+  APPLE_CLIENT_IDS: createListSchema(z.string()),
+  APPLE_JWKS_URL: httpUrlSchema.default('https://appleid.apple.com/auth/keys'),
+  STORE_JWKS_URL: httpUrlSchema.optional(),
+});
+
+export type AppConfig = z.infer<typeof configSchema>;
+
+/** Treats an empty variable as unset. Throws one error that lists every invalid variable. */
+export function parseConfig(environment: Record<string, string | undefined>): AppConfig {
+  const setVariables = Object.entries(environment)
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([, value]) => value);
+  const result = configSchema.safeParse(Object.fromEntries(setVariables));
+  if (!result.success) {
+    const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+    throw new Error(['Invalid configuration:', ...lines].join('\n'));
+  }
+  return result.data;
+}

@@ -1,0 +1,3 @@
+export interface ImpactPredictor {
+  readonly name: string;
+}

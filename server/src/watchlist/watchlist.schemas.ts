@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { coinIdSchema, dateTimeSchema, idSchema } from '../api/common.schemas.js';
+import { QUOTE_CURRENCIES } from './watchlist.tables.js';
+
+export const watchItemInputSchema = z
+  .object({
+    coinId: coinIdSchema,
+    quoteCurrency: z.enum(QUOTE_CURRENCIES).meta({ id: 'QuoteCurrency' }),
+  })
+  .meta({ id: 'WatchItemInput' });
+
+export const watchItemSchema = watchItemInputSchema
+  .extend({ id: idSchema, addedAt: dateTimeSchema })
+  .meta({ id: 'WatchItem' });
+
+export type WatchItemInput = z.infer<typeof watchItemInputSchema>;
+export type WatchItem = z.infer<typeof watchItemSchema>;

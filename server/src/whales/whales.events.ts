@@ -1,0 +1,2 @@
+/** Emitted, and awaited, after the transfers of a block are committed. It has no payload. */
+export const WHALE_TRANSFERS_STORED = 'whales.stored';
