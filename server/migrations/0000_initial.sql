@@ -89,6 +89,20 @@ CREATE TABLE "watch_items" (
 	CONSTRAINT "watch_items_pair_unique" UNIQUE("user_id","coin_id","quote_currency")
 );
 --> statement-breakpoint
+CREATE TABLE "orphaned_transfers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"tx_hash" text NOT NULL,
+	"transfer_index" integer NOT NULL,
+	"detected_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "scanned_blocks" (
+	"chain" "chain" NOT NULL,
+	"height" integer NOT NULL,
+	"hash" text NOT NULL,
+	CONSTRAINT "scanned_blocks_chain_height_pk" PRIMARY KEY("chain","height")
+);
+--> statement-breakpoint
 CREATE TABLE "whale_transfers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"chain" "chain" NOT NULL,
@@ -96,9 +110,12 @@ CREATE TABLE "whale_transfers" (
 	"coin_id" text NOT NULL,
 	"amount" numeric NOT NULL,
 	"usd_value" numeric NOT NULL,
+	"volume_24h_usd" numeric,
 	"from_label" text NOT NULL,
 	"to_label" text NOT NULL,
 	"tx_hash" text NOT NULL,
+	"transfer_index" integer DEFAULT 0 NOT NULL,
+	"block_height" integer DEFAULT 0 NOT NULL,
 	"ts" timestamp (3) with time zone NOT NULL,
 	"detected_at" timestamp (3) with time zone NOT NULL
 );
@@ -113,4 +130,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "stories_published_at_id_index" ON "stories" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "story_coins_coin_id_published_at_story_id_index" ON "story_coins" USING btree ("coin_id","published_at","story_id");--> statement-breakpoint
 CREATE INDEX "watch_items_coin_id_index" ON "watch_items" USING btree ("coin_id");--> statement-breakpoint
-CREATE INDEX "whale_transfers_ts_id_index" ON "whale_transfers" USING btree ("ts","id");
+CREATE INDEX "orphaned_transfers_tx_hash_index" ON "orphaned_transfers" USING btree ("tx_hash");--> statement-breakpoint
+CREATE INDEX "whale_transfers_ts_id_index" ON "whale_transfers" USING btree ("ts","id");--> statement-breakpoint
+CREATE INDEX "whale_transfers_asset_ts_id_index" ON "whale_transfers" USING btree ("asset","ts","id");--> statement-breakpoint
+CREATE INDEX "whale_transfers_usd_value_index" ON "whale_transfers" USING btree ("usd_value");--> statement-breakpoint
+CREATE INDEX "whale_transfers_detected_at_index" ON "whale_transfers" USING btree ("detected_at");--> statement-breakpoint
+CREATE INDEX "whale_transfers_chain_block_height_index" ON "whale_transfers" USING btree ("chain","block_height");

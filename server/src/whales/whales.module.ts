@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
+import { WhalesController } from './whales.controller.js';
+import { WhalesRepository } from './whales.repository.js';
+import { WhalesService } from './whales.service.js';
 
-@Module({})
+@Module({
+  controllers: [WhalesController],
+  providers: [WhalesService, WhalesRepository],
+})
 export class WhalesModule {}
