@@ -59,6 +59,11 @@ CREATE TABLE "price_points" (
 	CONSTRAINT "price_points_coin_id_ts_pk" PRIMARY KEY("coin_id","ts")
 );
 --> statement-breakpoint
+CREATE TABLE "publishers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "stories" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"title" text NOT NULL,
@@ -70,7 +75,12 @@ CREATE TABLE "stories" (
 	"sentiment_score" numeric NOT NULL,
 	"sentiment_label" "sentiment_label" NOT NULL,
 	"breaking" boolean DEFAULT false NOT NULL,
-	"impact_magnitude" "impact_magnitude"
+	"impact_magnitude" "impact_magnitude",
+	"announceable_at" timestamp (3) with time zone,
+	"needs_tagging" boolean DEFAULT false NOT NULL,
+	"coin_ids" text[] DEFAULT '{}' NOT NULL,
+	"source_names" text[] DEFAULT '{}' NOT NULL,
+	"search_vector" "tsvector" DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "story_coins" (
@@ -78,6 +88,20 @@ CREATE TABLE "story_coins" (
 	"coin_id" text NOT NULL,
 	"published_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "story_coins_story_id_coin_id_pk" PRIMARY KEY("story_id","coin_id")
+);
+--> statement-breakpoint
+CREATE TABLE "story_sources" (
+	"story_id" uuid NOT NULL,
+	"publisher_id" text NOT NULL,
+	"publisher_name" text NOT NULL,
+	"guid" text,
+	"url" text NOT NULL,
+	"canonical_url" text NOT NULL,
+	"title" text NOT NULL,
+	"summary" text NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"may_push" boolean NOT NULL,
+	CONSTRAINT "story_sources_story_id_publisher_id_pk" PRIMARY KEY("story_id","publisher_id")
 );
 --> statement-breakpoint
 CREATE TABLE "watch_items" (
@@ -124,11 +148,16 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "price_points" ADD CONSTRAINT "price_points_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "story_coins" ADD CONSTRAINT "story_coins_story_id_stories_id_fk" FOREIGN KEY ("story_id") REFERENCES "public"."stories"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "story_coins" ADD CONSTRAINT "story_coins_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "story_sources" ADD CONSTRAINT "story_sources_story_id_stories_id_fk" FOREIGN KEY ("story_id") REFERENCES "public"."stories"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "stories_published_at_id_index" ON "stories" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "stories_announceable_at_index" ON "stories" USING btree ("announceable_at") WHERE "stories"."announceable_at" is not null;--> statement-breakpoint
+CREATE INDEX "stories_needs_tagging_index" ON "stories" USING btree ("id") WHERE "stories"."needs_tagging";--> statement-breakpoint
 CREATE INDEX "story_coins_coin_id_published_at_story_id_index" ON "story_coins" USING btree ("coin_id","published_at","story_id");--> statement-breakpoint
+CREATE INDEX "story_sources_guid_index" ON "story_sources" USING hash ("guid");--> statement-breakpoint
+CREATE INDEX "story_sources_canonical_url_index" ON "story_sources" USING hash ("canonical_url");--> statement-breakpoint
 CREATE INDEX "watch_items_coin_id_index" ON "watch_items" USING btree ("coin_id");--> statement-breakpoint
 CREATE INDEX "orphaned_transfers_tx_hash_index" ON "orphaned_transfers" USING btree ("tx_hash");--> statement-breakpoint
 CREATE INDEX "whale_transfers_ts_id_index" ON "whale_transfers" USING btree ("ts","id");--> statement-breakpoint

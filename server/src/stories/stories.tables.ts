@@ -1,5 +1,7 @@
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   boolean,
+  customType,
   index,
   integer,
   numeric,
@@ -11,6 +13,8 @@ import {
 } from 'drizzle-orm/pg-core';
 import { coins } from '../coins/coins.tables.js';
 import { timestamptz } from '../database/columns.js';
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 export const sentimentLabelEnum = pgEnum('sentiment_label', [
   'bearish',
@@ -39,8 +43,24 @@ export const stories = pgTable(
     breaking: boolean().notNull().default(false),
     /** The highest magnitude among the story's impact predictions, copied here for filtering. */
     impactMagnitude: impactMagnitudeEnum(),
+    /** When the story became breaking, if it may be pushed. Set at most once. */
+    announceableAt: timestamptz(),
+    /** The story was stored while the coin catalog was empty. */
+    needsTagging: boolean().notNull().default(false),
+    /** The story's `story_coins` rows in display order, copied here for filtering. */
+    coinIds: text().array().notNull().default([]),
+    /** The names in the story's `story_sources` rows, copied here for filtering. */
+    sourceNames: text().array().notNull().default([]),
+    /** The result of `buildSearchVector`. */
+    searchVector: tsvector().notNull().default(''),
   },
-  (table) => [index().on(table.publishedAt, table.id)],
+  (table) => [
+    index().on(table.publishedAt, table.id),
+    index().on(table.announceableAt).where(isNotNull(table.announceableAt)),
+    index('stories_needs_tagging_index')
+      .on(table.id)
+      .where(sql`${table.needsTagging}`),
+  ],
 );
 
 export const storyCoins = pgTable(
@@ -61,4 +81,38 @@ export const storyCoins = pgTable(
   ],
 );
 
+export const publishers = pgTable('publishers', {
+  /** The host name of the publisher's site, which all of its feeds share. */
+  id: text().primaryKey(),
+  name: text().notNull(),
+});
+
+/** One publisher's report of a story. Every column of `stories` derives from these rows. */
+export const storySources = pgTable(
+  'story_sources',
+  {
+    storyId: uuid()
+      .notNull()
+      .references(() => stories.id, { onDelete: 'cascade' }),
+    publisherId: text().notNull(),
+    publisherName: text().notNull(),
+    guid: text(),
+    url: text().notNull(),
+    canonicalUrl: text().notNull(),
+    title: text().notNull(),
+    summary: text().notNull(),
+    publishedAt: timestamptz().notNull(),
+    /** False for a backfilled or undated item. */
+    mayPush: boolean().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.storyId, table.publisherId] }),
+    // A hash index has no limit on the length of a value.
+    index().using('hash', table.guid),
+    index().using('hash', table.canonicalUrl),
+  ],
+);
+
+export type StorySourceRow = typeof storySources.$inferSelect;
+export type ImpactMagnitude = (typeof impactMagnitudeEnum.enumValues)[number];
 export type StoryRow = typeof stories.$inferSelect;

@@ -1,0 +1,83 @@
+import { Injectable } from '@nestjs/common';
+import { ApiError } from '../api/api-error.js';
+import { type Page, toPage } from '../api/pagination.js';
+import type { Principal } from '../auth/access.decorators.js';
+import { calculatePriceChanges } from './price-changes.js';
+import { type PricedStoryRow, StoriesRepository } from './stories.repository.js';
+import type {
+  Story,
+  StoryCount,
+  StoryDetail,
+  StoryFilter,
+  StoryPageQuery,
+} from './stories.schemas.js';
+import { StorySearchRepository } from './story-search.repository.js';
+
+const MAX_STORY_COUNT = 999;
+const PREMIUM_FILTER_NAMES = ['sentiment', 'sources', 'minImpact'] as const;
+
+@Injectable()
+export class StoriesService {
+  constructor(
+    private readonly repository: StoriesRepository,
+    private readonly search: StorySearchRepository,
+  ) {}
+
+  async listStories(query: StoryPageQuery, principal: Principal | null): Promise<Page<Story>> {
+    validateFilter(query, principal);
+    const matches = await this.search.findMatches({ ...query, limit: query.limit + 1 });
+    const { items, nextCursor } = toPage(matches, query.limit, (match) => match);
+    const rows = await this.repository.listStories(items.map((match) => match.id));
+    return { items: rows.map((row) => toStory(row, principal)), nextCursor };
+  }
+
+  async countStories(filter: StoryFilter, principal: Principal | null): Promise<StoryCount> {
+    validateFilter(filter, principal);
+    const { length } = await this.search.findMatches({ ...filter, limit: MAX_STORY_COUNT + 1 });
+    return { count: Math.min(length, MAX_STORY_COUNT), isCapped: length > MAX_STORY_COUNT };
+  }
+
+  listPublisherNames(): Promise<string[]> {
+    return this.repository.listPublisherNames();
+  }
+
+  async getStory(id: string, principal: Principal | null): Promise<StoryDetail> {
+    const [[row], sources, coinPrices] = await Promise.all([
+      this.repository.listStories([id]),
+      this.repository.listSources(id),
+      this.repository.listCoinPrices(id),
+    ]);
+    if (row === undefined) {
+      throw new ApiError('not_found', `No story has the id ${id}`);
+    }
+    const storyAgeMs = Date.now() - row.publishedAt.getTime();
+    return {
+      ...toStory(row, principal),
+      coins: coinPrices.map((prices) => calculatePriceChanges(prices, storyAgeMs)),
+      sources: sources.map(({ publisherName, title, url, publishedAt }) => ({
+        name: publisherName,
+        title,
+        url,
+        publishedAt: publishedAt.toISOString(),
+      })),
+    };
+  }
+}
+
+function validateFilter(filter: StoryFilter, principal: Principal | null): void {
+  if (filter.from && filter.to && filter.from > filter.to) {
+    throw new ApiError('invalid_request', 'from: must not be later than to', { field: 'from' });
+  }
+  const field = PREMIUM_FILTER_NAMES.find((name) => filter[name]?.length);
+  if (field !== undefined && !principal?.isPremium) {
+    throw new ApiError('premium_required', `${field}: needs a premium subscription`, { field });
+  }
+}
+
+function toStory(row: PricedStoryRow, principal: Principal | null): Story {
+  return {
+    ...row,
+    publishedAt: row.publishedAt.toISOString(),
+    impactMagnitude: principal?.isPremium ? row.impactMagnitude : null,
+  };
+}
