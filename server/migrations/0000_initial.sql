@@ -26,6 +26,13 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_identity_unique" UNIQUE("auth_provider","provider_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "coin_logos" (
+	"coin_id" text PRIMARY KEY NOT NULL,
+	"source_url" text NOT NULL,
+	"content_type" text NOT NULL,
+	"bytes" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "coins" (
 	"id" text PRIMARY KEY NOT NULL,
 	"symbol" text NOT NULL,
@@ -37,7 +44,15 @@ CREATE TABLE "coins" (
 	"low_24h" numeric,
 	"volume_24h_usd" numeric,
 	"market_cap_usd" numeric,
-	"updated_at" timestamp (3) with time zone NOT NULL
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"sparkline" real[] DEFAULT '{}' NOT NULL,
+	"image_url" text
+);
+--> statement-breakpoint
+CREATE TABLE "fiat_rates" (
+	"currency" text PRIMARY KEY NOT NULL,
+	"units_per_usd" numeric NOT NULL,
+	"date" date NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "source_statuses" (
@@ -50,6 +65,21 @@ CREATE TABLE "fear_greed_readings" (
 	"date" date PRIMARY KEY NOT NULL,
 	"value" integer NOT NULL,
 	"computed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "exchange_pairs" (
+	"symbol" text PRIMARY KEY NOT NULL,
+	"base_asset" text NOT NULL,
+	"coin_id" text,
+	CONSTRAINT "exchange_pairs_coin_unique" UNIQUE("coin_id")
+);
+--> statement-breakpoint
+CREATE TABLE "price_backfills" (
+	"coin_id" text PRIMARY KEY NOT NULL,
+	"missing_since" timestamp (3) with time zone,
+	"viewed_at" timestamp (3) with time zone,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"retry_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "price_points" (
@@ -145,6 +175,9 @@ CREATE TABLE "whale_transfers" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coin_logos" ADD CONSTRAINT "coin_logos_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exchange_pairs" ADD CONSTRAINT "exchange_pairs_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "price_backfills" ADD CONSTRAINT "price_backfills_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_points" ADD CONSTRAINT "price_points_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "story_coins" ADD CONSTRAINT "story_coins_story_id_stories_id_fk" FOREIGN KEY ("story_id") REFERENCES "public"."stories"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "story_coins" ADD CONSTRAINT "story_coins_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

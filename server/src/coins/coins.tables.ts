@@ -1,4 +1,4 @@
-import { integer, numeric, pgTable, text } from 'drizzle-orm/pg-core';
+import { customType, integer, numeric, pgTable, real, text } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../database/columns.js';
 
 /** A row is never deleted, because holdings, watch items, alerts and stories refer to it. */
@@ -17,6 +17,22 @@ export const coins = pgTable('coins', {
   marketCapUsd: numeric(),
   /** When `priceUsd` was last known to be current. */
   updatedAt: timestamptz().notNull(),
+  /** Hourly USD prices over the last 24 hours, oldest first. */
+  sparkline: real().array().notNull().default([]),
+  imageUrl: text(),
+});
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+export const coinLogos = pgTable('coin_logos', {
+  coinId: text()
+    .primaryKey()
+    .references(() => coins.id),
+  /** The `imageUrl` that `bytes` was downloaded from. */
+  sourceUrl: text().notNull(),
+  contentType: text().notNull(),
+  bytes: bytea().notNull(),
 });
 
 export type CoinRow = typeof coins.$inferSelect;
+export type CoinLogoRow = typeof coinLogos.$inferSelect;

@@ -1,3 +1,4 @@
+import { CoinListCache } from '../../src/coins/coin-list-cache.js';
 import { coins } from '../../src/coins/coins.tables.js';
 import type { TestApp } from './test-app.js';
 
@@ -26,4 +27,5 @@ export async function insertCoins(app: TestApp, ...overridesList: CoinOverrides[
     ...overrides,
   }));
   await app.database.insert(coins).values(rows);
+  app.get(CoinListCache).invalidate();
 }

@@ -1,0 +1,68 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+/** From 2 seconds to about 110 days. */
+const NOISE_PERIODS_MS = Array.from({ length: 20 }, (_, index) => 2000 * 2.25 ** index);
+
+/** Turning points that roughly follow Bitcoin's past cycles. */
+const BITCOIN_KEYFRAMES = Object.entries({
+  '2019-01-01': 3700,
+  '2019-07-01': 11_000,
+  '2020-03-15': 5800,
+  '2020-10-01': 11_000,
+  '2021-04-10': 60_000,
+  '2021-07-15': 32_000,
+  '2021-11-10': 66_000,
+  '2022-06-20': 21_000,
+  '2022-12-15': 16_500,
+  '2023-10-01': 28_000,
+  '2024-03-15': 69_000,
+  '2024-09-05': 56_000,
+  '2025-01-15': 102_000,
+  '2025-04-05': 80_000,
+  '2025-10-05': 120_000,
+  '2026-02-15': 70_000,
+  '2026-09-01': 54_000,
+  '2027-01-01': 64_000,
+}).map(([date, priceUsd]) => ({ timeMs: Date.parse(date), logPrice: Math.log(priceUsd) }));
+
+function interpolateLinearly(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
+}
+
+/** Maps two integers to a uniformly distributed value from -1 to 1. */
+function hashIntegers(seed: number, index: number): number {
+  let hash = Math.imul(seed, 0x9e3779b1) ^ index;
+  hash = Math.imul(hash ^ (hash >>> 16), 0x85ebca6b);
+  hash = Math.imul(hash ^ (hash >>> 13), 0xc2b2ae35);
+  return (hash ^ (hash >>> 16)) / 2 ** 31;
+}
+
+/**
+ * Sums value noise whose amplitude grows with the square root of its period, as a random walk's
+ * does. The change over one day has a standard deviation of about 1.
+ */
+export function calculateNoise(seed: number, timeMs: number): number {
+  let sum = 0;
+  for (const [octave, periodMs] of NOISE_PERIODS_MS.entries()) {
+    const octaveSeed = seed * NOISE_PERIODS_MS.length + octave;
+    const index = Math.floor(timeMs / periodMs);
+    const value = interpolateLinearly(
+      hashIntegers(octaveSeed, index),
+      hashIntegers(octaveSeed, index + 1),
+      timeMs / periodMs - index,
+    );
+    sum += value * Math.sqrt(periodMs / millisecondsInDay);
+  }
+  return sum;
+}
+
+/** Returns the logarithm of Bitcoin's trend price, which is constant outside the keyframes. */
+export function calculateCycleTrend(timeMs: number): number {
+  const previous = BITCOIN_KEYFRAMES.findLast((keyframe) => keyframe.timeMs <= timeMs);
+  const next = BITCOIN_KEYFRAMES.find((keyframe) => keyframe.timeMs > timeMs);
+  if (previous === undefined || next === undefined) {
+    return (previous ?? next)?.logPrice ?? 0;
+  }
+  const fraction = (timeMs - previous.timeMs) / (next.timeMs - previous.timeMs);
+  return interpolateLinearly(previous.logPrice, next.logPrice, fraction);
+}

@@ -1,0 +1,58 @@
+import { calculateCycleTrend, calculateNoise } from './price-curves.js';
+import { buildSampleCoins, type SampleCoin } from './sample-coins.js';
+
+/** Every coin has its `referencePriceUsd` at this time. */
+const REFERENCE_TIME_MS = Date.parse('2027-01-08');
+const PRICE_SIGNIFICANT_DIGITS = 7;
+const MARKET_SEED = 0;
+const MARKET_DAILY_VOLATILITY = 0.019;
+const ALTCOIN_DAILY_VOLATILITY = 0.026;
+const STABLECOIN_DEVIATION = 0.0003;
+
+/** Prices as a seeded function of time, shared by all fakes so that their data agrees. */
+export class SampleMarket {
+  readonly coins = buildSampleCoins();
+  private readonly coinsById = new Map(this.coins.map((coin) => [coin.id, coin]));
+  private readonly pins = new Map<string, { priceUsd: number; pinnedAt: Date }>();
+
+  getPriceUsd(coinId: string, time: Date): number {
+    const pin = this.pins.get(coinId);
+    if (pin !== undefined && time >= pin.pinnedAt) {
+      return pin.priceUsd;
+    }
+    const coin = this.coinsById.get(coinId);
+    if (coin === undefined) {
+      throw new Error(`No sample coin has the id ${coinId}`);
+    }
+    const logChange =
+      calculateLogPrice(coin, time.getTime()) - calculateLogPrice(coin, REFERENCE_TIME_MS);
+    const priceUsd = coin.referencePriceUsd * Math.exp(logChange);
+    return Number(priceUsd.toPrecision(PRICE_SIGNIFICANT_DIGITS));
+  }
+
+  /** Holds the price from now on. Earlier prices stay as they were. */
+  pinPrice(coinId: string, priceUsd: number): void {
+    this.pins.set(coinId, { priceUsd, pinnedAt: new Date() });
+  }
+
+  unpinPrice(coinId: string): void {
+    this.pins.delete(coinId);
+  }
+}
+
+/** Returns the logarithm of the price, up to a constant per coin. */
+function calculateLogPrice({ symbol, rank }: SampleCoin, timeMs: number): number {
+  // The exchange quotes in USDT, so a pinned USD price is exact only while USDT is exactly 1.
+  if (symbol === 'USDT') {
+    return 0;
+  }
+  if (symbol === 'DAI' || symbol.includes('USD')) {
+    return STABLECOIN_DEVIATION * Math.sin(calculateNoise(rank, timeMs));
+  }
+  const marketLogPrice =
+    calculateCycleTrend(timeMs) + MARKET_DAILY_VOLATILITY * calculateNoise(MARKET_SEED, timeMs);
+  if (symbol === 'BTC' || symbol === 'WBTC') {
+    return marketLogPrice;
+  }
+  return marketLogPrice + ALTCOIN_DAILY_VOLATILITY * calculateNoise(rank, timeMs);
+}

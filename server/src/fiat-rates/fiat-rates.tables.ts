@@ -1,0 +1,12 @@
+import { date, numeric, pgTable, text } from 'drizzle-orm/pg-core';
+import { FIAT_CURRENCIES } from './currencies.js';
+
+/** The latest rate of each currency other than USD. */
+export const fiatRates = pgTable('fiat_rates', {
+  currency: text({ enum: FIAT_CURRENCIES }).primaryKey(),
+  unitsPerUsd: numeric().notNull(),
+  /** The source's publication date. */
+  date: date().notNull(),
+});
+
+export type FiatRateRow = typeof fiatRates.$inferSelect;
