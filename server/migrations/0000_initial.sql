@@ -1,9 +1,60 @@
+CREATE TYPE "public"."alert_direction" AS ENUM('up', 'down');--> statement-breakpoint
+CREATE TYPE "public"."alert_operator" AS ENUM('above', 'below', 'crosses');--> statement-breakpoint
+CREATE TYPE "public"."alert_repeat" AS ENUM('once', 'recurring');--> statement-breakpoint
+CREATE TYPE "public"."alert_state" AS ENUM('active', 'triggered', 'paused', 'disabled_downgrade');--> statement-breakpoint
+CREATE TYPE "public"."alert_type" AS ENUM('price_level', 'pct_move', 'coin_sentiment', 'fear_greed', 'whale', 'breaking_news');--> statement-breakpoint
 CREATE TYPE "public"."auth_provider" AS ENUM('google', 'apple');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('dark', 'light');--> statement-breakpoint
+CREATE TYPE "public"."push_channel" AS ENUM('alerts', 'stories');--> statement-breakpoint
+CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."impact_magnitude" AS ENUM('low', 'medium', 'high');--> statement-breakpoint
 CREATE TYPE "public"."sentiment_label" AS ENUM('bearish', 'somewhat_bearish', 'neutral', 'somewhat_bullish', 'bullish');--> statement-breakpoint
 CREATE TYPE "public"."chain" AS ENUM('bitcoin', 'ethereum');--> statement-breakpoint
 CREATE TYPE "public"."whale_asset" AS ENUM('BTC', 'ETH', 'USDT', 'USDC', 'DAI', 'WBTC', 'WETH');--> statement-breakpoint
+CREATE TABLE "alert_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"type" "alert_type" NOT NULL,
+	"coin_id" text,
+	"coin_symbol" text,
+	"operator" "alert_operator",
+	"threshold" numeric,
+	"window_hours" integer,
+	"direction" "alert_direction",
+	"value_at_fire" numeric,
+	"story_id" uuid,
+	"whale_transfer_id" uuid,
+	"message" text NOT NULL,
+	"fired_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" "alert_type" NOT NULL,
+	"coin_id" text,
+	"operator" "alert_operator",
+	"threshold" numeric,
+	"window_hours" integer,
+	"repeat" "alert_repeat" NOT NULL,
+	"state" "alert_state" DEFAULT 'active' NOT NULL,
+	"was_above" boolean,
+	"armed_at" timestamp (3) with time zone NOT NULL,
+	"cooldown_ends_at" timestamp (3) with time zone,
+	"last_fired_at" timestamp (3) with time zone,
+	"last_fired_value" numeric,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "evaluated_readings" (
+	"type" "alert_type" NOT NULL,
+	"coin_id" text,
+	"value" numeric NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "evaluated_readings_unique" UNIQUE NULLS NOT DISTINCT("type","coin_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -65,6 +116,37 @@ CREATE TABLE "fear_greed_readings" (
 	"date" date PRIMARY KEY NOT NULL,
 	"value" integer NOT NULL,
 	"computed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "announced_stories" (
+	"story_id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_outbox" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "push_outbox_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"session_id" uuid NOT NULL,
+	"channel" "push_channel" NOT NULL,
+	"title" text NOT NULL,
+	"message" text NOT NULL,
+	"path" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"platform" "push_platform" NOT NULL,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "story_pushes" (
+	"user_id" uuid NOT NULL,
+	"story_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "story_pushes_user_id_story_id_pk" PRIMARY KEY("user_id","story_id")
 );
 --> statement-breakpoint
 CREATE TABLE "exchange_pairs" (
@@ -174,8 +256,14 @@ CREATE TABLE "whale_transfers" (
 	"detected_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "alert_events" ADD CONSTRAINT "alert_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coin_logos" ADD CONSTRAINT "coin_logos_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_outbox" ADD CONSTRAINT "push_outbox_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "story_pushes" ADD CONSTRAINT "story_pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exchange_pairs" ADD CONSTRAINT "exchange_pairs_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_backfills" ADD CONSTRAINT "price_backfills_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_points" ADD CONSTRAINT "price_points_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -184,7 +272,14 @@ ALTER TABLE "story_coins" ADD CONSTRAINT "story_coins_coin_id_coins_id_fk" FOREI
 ALTER TABLE "story_sources" ADD CONSTRAINT "story_sources_story_id_stories_id_fk" FOREIGN KEY ("story_id") REFERENCES "public"."stories"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alert_events_user_id_fired_at_id_index" ON "alert_events" USING btree ("user_id","fired_at","id");--> statement-breakpoint
+CREATE INDEX "alerts_user_id_index" ON "alerts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "alerts_coin_id_index" ON "alerts" USING btree ("coin_id");--> statement-breakpoint
+CREATE INDEX "alerts_armed_index" ON "alerts" USING btree ("type","coin_id","window_hours","operator","was_above","threshold") WHERE state = 'active' AND cooldown_ends_at IS NULL;--> statement-breakpoint
+CREATE INDEX "alerts_cooldown_index" ON "alerts" USING btree ("type","cooldown_ends_at") WHERE state = 'active' AND cooldown_ends_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "push_outbox_session_id_index" ON "push_outbox" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "push_outbox_channel_next_attempt_at_index" ON "push_outbox" USING btree ("channel","next_attempt_at");--> statement-breakpoint
 CREATE INDEX "stories_published_at_id_index" ON "stories" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "stories_announceable_at_index" ON "stories" USING btree ("announceable_at") WHERE "stories"."announceable_at" is not null;--> statement-breakpoint
 CREATE INDEX "stories_needs_tagging_index" ON "stories" USING btree ("id") WHERE "stories"."needs_tagging";--> statement-breakpoint
