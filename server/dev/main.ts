@@ -6,6 +6,8 @@ import { migrateDatabase } from '../src/database/migrate-database.js';
 import { TrainedImpactPredictor } from '../src/impact/trained-impact-predictor.js';
 import { exitWithError } from '../src/logging/exit-with-error.js';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './database.js';
+import { FakeIdentityProvider } from './identity/fake-identity-provider.js';
+import { FakeStore } from './store/fake-store.js';
 import { type FakeUpstream, startUpstreamServer } from './upstream-server.js';
 
 const DATA_SOURCE_VARIABLES = [
@@ -23,7 +25,7 @@ function createFakeDataSources(): FakeUpstream[] {
 }
 
 function createFakeServices(): FakeUpstream[] {
-  return [];
+  return [new FakeIdentityProvider(), new FakeStore()];
 }
 
 async function prepareDatabase(databaseUrl: string): Promise<void> {

@@ -55,6 +55,12 @@ CREATE TABLE "evaluated_readings" (
 	CONSTRAINT "evaluated_readings_unique" UNIQUE NULLS NOT DISTINCT("type","coin_id")
 );
 --> statement-breakpoint
+CREATE TABLE "apple_tokens" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"client_id" text NOT NULL,
+	"encrypted_token" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -100,6 +106,17 @@ CREATE TABLE "coins" (
 	"image_url" text
 );
 --> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"subscription_id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" text NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"will_renew" boolean NOT NULL,
+	"access_ends_at" timestamp (3) with time zone NOT NULL,
+	"is_active" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "fiat_rates" (
 	"currency" text PRIMARY KEY NOT NULL,
 	"units_per_usd" numeric NOT NULL,
@@ -110,6 +127,19 @@ CREATE TABLE "source_statuses" (
 	"name" text PRIMARY KEY NOT NULL,
 	"last_success_at" timestamp (3) with time zone,
 	"error" text
+);
+--> statement-breakpoint
+CREATE TABLE "holdings" (
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"coin_id" text NOT NULL,
+	"quantity" numeric NOT NULL,
+	"avg_buy_price" numeric NOT NULL,
+	"buy_currency" text NOT NULL,
+	"buy_date" date NOT NULL,
+	"note" text,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "holdings_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "fear_greed_readings" (
@@ -259,8 +289,12 @@ CREATE TABLE "whale_transfers" (
 ALTER TABLE "alert_events" ADD CONSTRAINT "alert_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "apple_tokens" ADD CONSTRAINT "apple_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coin_logos" ADD CONSTRAINT "coin_logos_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holdings" ADD CONSTRAINT "holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holdings" ADD CONSTRAINT "holdings_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_outbox" ADD CONSTRAINT "push_outbox_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "story_pushes" ADD CONSTRAINT "story_pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -278,6 +312,9 @@ CREATE INDEX "alerts_coin_id_index" ON "alerts" USING btree ("coin_id");--> stat
 CREATE INDEX "alerts_armed_index" ON "alerts" USING btree ("type","coin_id","window_hours","operator","was_above","threshold") WHERE state = 'active' AND cooldown_ends_at IS NULL;--> statement-breakpoint
 CREATE INDEX "alerts_cooldown_index" ON "alerts" USING btree ("type","cooldown_ends_at") WHERE state = 'active' AND cooldown_ends_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "entitlements_access_ends_at_index" ON "entitlements" USING btree ("access_ends_at") WHERE is_active;--> statement-breakpoint
+CREATE INDEX "holdings_coin_id_index" ON "holdings" USING btree ("coin_id");--> statement-breakpoint
 CREATE INDEX "push_outbox_session_id_index" ON "push_outbox" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "push_outbox_channel_next_attempt_at_index" ON "push_outbox" USING btree ("channel","next_attempt_at");--> statement-breakpoint
 CREATE INDEX "stories_published_at_id_index" ON "stories" USING btree ("published_at","id");--> statement-breakpoint

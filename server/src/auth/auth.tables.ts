@@ -36,4 +36,17 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId)],
 );
 
+export const appleTokens = pgTable('apple_tokens', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  /** The client that the token was issued to, and the only one that may revoke it. */
+  clientId: text().notNull(),
+  /** The refresh token as a compact JWE. */
+  encryptedToken: text().notNull(),
+});
+
 export type UserRow = typeof users.$inferSelect;
+export type AuthProvider = UserRow['authProvider'];
+export type Identity = Pick<UserRow, 'authProvider' | 'providerSubject'>;
+export type AppleTokenRow = typeof appleTokens.$inferSelect;

@@ -8,10 +8,13 @@ import { sessions, users } from './auth.tables.js';
 export class SessionsRepository {
   constructor(@InjectDatabase() private readonly database: Database) {}
 
-  async insertSession(userId: string, tokenHash: string, now: Date): Promise<void> {
-    await this.database
-      .insert(sessions)
-      .values({ userId, tokenHash, createdAt: now, lastUsedAt: now });
+  async insertSession(
+    userId: string,
+    tokenHash: string,
+    now: Date,
+    database: Database = this.database,
+  ): Promise<void> {
+    await database.insert(sessions).values({ userId, tokenHash, createdAt: now, lastUsedAt: now });
   }
 
   async findSession(tokenHash: string): Promise<(Principal & { lastUsedAt: Date }) | undefined> {
@@ -26,6 +29,10 @@ export class SessionsRepository {
       .innerJoin(users, eq(users.id, sessions.userId))
       .where(eq(sessions.tokenHash, tokenHash));
     return session;
+  }
+
+  async deleteSession(sessionId: string): Promise<void> {
+    await this.database.delete(sessions).where(eq(sessions.id, sessionId));
   }
 
   async updateLastUsedAt(sessionId: string, lastUsedAt: Date): Promise<void> {

@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { ApiError } from '../api/api-error.js';
+import type { Database } from '../database/database.js';
 import type { Principal } from './access.decorators.js';
 import { SessionsRepository } from './sessions.repository.js';
 
@@ -19,10 +20,14 @@ export class SessionsService {
   constructor(private readonly repository: SessionsRepository) {}
 
   /** Returns the new session's bearer token. Only its hash is stored. */
-  async createSession(userId: string): Promise<string> {
+  async createSession(userId: string, transaction?: Database): Promise<string> {
     const token = randomBytes(TOKEN_BYTES).toString('base64url');
-    await this.repository.insertSession(userId, hashToken(token), new Date());
+    await this.repository.insertSession(userId, hashToken(token), new Date(), transaction);
     return token;
+  }
+
+  revokeSession(sessionId: string): Promise<void> {
+    return this.repository.deleteSession(sessionId);
   }
 
   async authenticate(authorizationHeader: string | undefined): Promise<Authentication> {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { appleKeyVariables, completeAppleKeyCheck } from './apple-key-config.js';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
 const explorerUrlSchema = httpUrlSchema.includes('{hash}', { error: 'must contain {hash}' });
@@ -42,6 +43,8 @@ const configSchema = z.object({
   GOOGLE_JWKS_URL: httpUrlSchema.default('https://www.googleapis.com/oauth2/v3/certs'),
   APPLE_CLIENT_IDS: createListSchema(z.string()),
   APPLE_JWKS_URL: httpUrlSchema.default('https://appleid.apple.com/auth/keys'),
+  APPLE_AUTH_URL: httpUrlSchema.default('https://appleid.apple.com'),
+  ...appleKeyVariables,
   STORE_JWKS_URL: httpUrlSchema.optional(),
 });
 
@@ -52,7 +55,9 @@ export function parseConfig(environment: Record<string, string | undefined>): Ap
   const setVariables = Object.entries(environment)
     .map(([name, value]) => [name, value?.trim()])
     .filter(([, value]) => value);
-  const result = configSchema.safeParse(Object.fromEntries(setVariables));
+  const result = configSchema
+    .check(completeAppleKeyCheck)
+    .safeParse(Object.fromEntries(setVariables));
   if (!result.success) {
     const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
     throw new Error(['Invalid configuration:', ...lines].join('\n'));

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { userSchema } from '../account/account.schemas.js';
+
+export const googleSignInSchema = z
+  .object({ idToken: z.string().min(1) })
+  .meta({ id: 'GoogleSignInInput' });
+
+export const appleSignInSchema = googleSignInSchema
+  .extend({
+    authorizationCode: z
+      .string()
+      .nullish()
+      .describe("Lets the server revoke Apple's token when the account is deleted."),
+  })
+  .meta({ id: 'AppleSignInInput' });
+
+export const signInResultSchema = z
+  .object({ token: z.string(), user: userSchema, isNewUser: z.boolean() })
+  .meta({ id: 'SignInResult' });
+
+export type GoogleSignInInput = z.infer<typeof googleSignInSchema>;
+export type AppleSignInInput = z.infer<typeof appleSignInSchema>;
+export type SignInResult = z.infer<typeof signInResultSchema>;
