@@ -5,6 +5,7 @@ CREATE TYPE "public"."alert_state" AS ENUM('active', 'triggered', 'paused', 'dis
 CREATE TYPE "public"."alert_type" AS ENUM('price_level', 'pct_move', 'coin_sentiment', 'fear_greed', 'whale', 'breaking_news');--> statement-breakpoint
 CREATE TYPE "public"."auth_provider" AS ENUM('google', 'apple');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('dark', 'light');--> statement-breakpoint
+CREATE TYPE "public"."impact_direction" AS ENUM('up', 'down', 'flat');--> statement-breakpoint
 CREATE TYPE "public"."push_channel" AS ENUM('alerts', 'stories');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."impact_magnitude" AS ENUM('low', 'medium', 'high');--> statement-breakpoint
@@ -142,9 +143,42 @@ CREATE TABLE "holdings" (
 	CONSTRAINT "holdings_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "impact_failures" (
+	"story_id" uuid NOT NULL,
+	"coin_id" text NOT NULL,
+	"cause" text NOT NULL,
+	"first_failed_at" timestamp (3) with time zone NOT NULL,
+	"retry_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "impact_failures_story_id_coin_id_pk" PRIMARY KEY("story_id","coin_id")
+);
+--> statement-breakpoint
+CREATE TABLE "impact_predictions" (
+	"story_id" uuid NOT NULL,
+	"coin_id" text NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"direction" "impact_direction" NOT NULL,
+	"magnitude" "impact_magnitude" NOT NULL,
+	"confidence" numeric NOT NULL,
+	"rationale" varchar(280) NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"observed_change_1h_pct" numeric,
+	"observed_change_24h_pct" numeric,
+	CONSTRAINT "impact_predictions_story_id_coin_id_pk" PRIMARY KEY("story_id","coin_id")
+);
+--> statement-breakpoint
+CREATE TABLE "cycle_index_readings" (
+	"date" date PRIMARY KEY NOT NULL,
+	"value" integer NOT NULL,
+	"ratio_to_200_day_average" numeric NOT NULL,
+	"ratio_to_4_year_average" numeric NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "fear_greed_readings" (
 	"date" date PRIMARY KEY NOT NULL,
 	"value" integer NOT NULL,
+	"momentum" integer DEFAULT 50 NOT NULL,
+	"volatility" integer DEFAULT 50 NOT NULL,
+	"sentiment" integer,
 	"computed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -295,6 +329,10 @@ ALTER TABLE "coin_logos" ADD CONSTRAINT "coin_logos_coin_id_coins_id_fk" FOREIGN
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holdings" ADD CONSTRAINT "holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holdings" ADD CONSTRAINT "holdings_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "impact_failures" ADD CONSTRAINT "impact_failures_story_id_stories_id_fk" FOREIGN KEY ("story_id") REFERENCES "public"."stories"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "impact_failures" ADD CONSTRAINT "impact_failures_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "impact_predictions" ADD CONSTRAINT "impact_predictions_story_id_stories_id_fk" FOREIGN KEY ("story_id") REFERENCES "public"."stories"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "impact_predictions" ADD CONSTRAINT "impact_predictions_coin_id_coins_id_fk" FOREIGN KEY ("coin_id") REFERENCES "public"."coins"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_outbox" ADD CONSTRAINT "push_outbox_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "story_pushes" ADD CONSTRAINT "story_pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -315,6 +353,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "entitlements_access_ends_at_index" ON "entitlements" USING btree ("access_ends_at") WHERE is_active;--> statement-breakpoint
 CREATE INDEX "holdings_coin_id_index" ON "holdings" USING btree ("coin_id");--> statement-breakpoint
+CREATE INDEX "impact_predictions_published_at_index" ON "impact_predictions" USING btree ("published_at");--> statement-breakpoint
 CREATE INDEX "push_outbox_session_id_index" ON "push_outbox" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "push_outbox_channel_next_attempt_at_index" ON "push_outbox" USING btree ("channel","next_attempt_at");--> statement-breakpoint
 CREATE INDEX "stories_published_at_id_index" ON "stories" USING btree ("published_at","id");--> statement-breakpoint

@@ -1,0 +1,97 @@
+import { calculateMean, calculateVolatility } from './statistics.js';
+
+export const FEAR_GREED_LABELS = [
+  'extreme_fear',
+  'fear',
+  'neutral',
+  'greed',
+  'extreme_greed',
+] as const;
+
+export type FearGreedLabel = (typeof FEAR_GREED_LABELS)[number];
+
+/** How many daily closes one reading needs. */
+export const FEAR_GREED_WINDOW_DAYS = 270;
+
+const MOMENTUM_BIAS = -0.44;
+const MOMENTUM_TERMS = [
+  { windowDays: 30, weight: 0.1 },
+  { windowDays: 90, weight: 0.1 },
+  { windowDays: FEAR_GREED_WINDOW_DAYS, weight: 0.03 },
+];
+
+const VOLATILITY_WINDOW_DAYS = 30;
+/** Keeps momentum finite when the price is constant. */
+const MIN_DAILY_VOLATILITY = 0.001;
+
+const VOLATILITY_SCALE = { valueAtZero: 0.06, valueAtHundred: 0.01 };
+const SENTIMENT_SCALE = { valueAtZero: -0.35, valueAtHundred: 0.35 };
+
+const MOMENTUM_SHARE = 0.75;
+const VOLATILITY_SHARE = 0.1;
+const SENTIMENT_SHARE = 0.15;
+
+/** Each score is an integer from 0 (fear) to 100 (greed). */
+interface FearGreedScores {
+  value: number;
+  momentum: number;
+  volatility: number;
+  sentiment: number | null;
+}
+
+/**
+ * `closes` holds Bitcoin's last `FEAR_GREED_WINDOW_DAYS` daily closes, oldest first. When
+ * `meanSentiment` is null, `value` comes from the two price components alone.
+ */
+export function calculateFearGreed(
+  closes: number[],
+  meanSentiment: number | null,
+): FearGreedScores {
+  const recentCloses = closes.slice(-(VOLATILITY_WINDOW_DAYS + 1));
+  const dailyVolatility = Math.max(calculateVolatility(recentCloses), MIN_DAILY_VOLATILITY);
+  const momentum = scoreMomentum(closes, dailyVolatility);
+  const volatility = scaleToScore(dailyVolatility, VOLATILITY_SCALE);
+  const pricePart = MOMENTUM_SHARE * momentum + VOLATILITY_SHARE * volatility;
+
+  if (meanSentiment === null) {
+    const value = Math.round(pricePart / (MOMENTUM_SHARE + VOLATILITY_SHARE));
+    return { value, momentum, volatility, sentiment: null };
+  }
+  const sentiment = scaleToScore(meanSentiment, SENTIMENT_SCALE);
+  const value = Math.round(pricePart + SENTIMENT_SHARE * sentiment);
+  return { value, momentum, volatility, sentiment };
+}
+
+export function getFearGreedLabel(value: number): FearGreedLabel {
+  if (value <= 24) {
+    return 'extreme_fear';
+  }
+  if (value <= 44) {
+    return 'fear';
+  }
+  if (value <= 55) {
+    return 'neutral';
+  }
+  return value <= 75 ? 'greed' : 'extreme_greed';
+}
+
+function scoreMomentum(closes: number[], dailyVolatility: number): number {
+  const lastClose = closes.at(-1);
+  if (lastClose === undefined) {
+    throw new Error('closes must not be empty');
+  }
+  let logit = MOMENTUM_BIAS;
+  for (const { windowDays, weight } of MOMENTUM_TERMS) {
+    const meanClose = calculateMean(closes.slice(-windowDays));
+    logit += (weight * Math.log(lastClose / meanClose)) / dailyVolatility;
+  }
+  return Math.round(100 / (1 + Math.exp(-logit)));
+}
+
+function scaleToScore(
+  value: number,
+  { valueAtZero, valueAtHundred }: { valueAtZero: number; valueAtHundred: number },
+): number {
+  const fraction = (value - valueAtZero) / (valueAtHundred - valueAtZero);
+  return Math.round(100 * Math.min(Math.max(fraction, 0), 1));
+}
