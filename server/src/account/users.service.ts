@@ -20,11 +20,13 @@ export class UsersService {
   ) {}
 
   async getUser(userId: string): Promise<User> {
-    const row = await this.repository.findUser(userId);
-    if (row === undefined) {
-      throw new ApiError('session_unknown', 'The account no longer exists');
-    }
+    const row = await this.getUserRow(userId);
     return toUser(row, await this.entitlements.getEntitlement(userId, this.database));
+  }
+
+  async getProviderSubject(userId: string): Promise<string> {
+    const { providerSubject } = await this.getUserRow(userId);
+    return providerSubject;
   }
 
   async findOrCreateUser(
@@ -51,6 +53,14 @@ export class UsersService {
       await this.appleTokens.enqueueRevocation(userId, transaction);
       await this.repository.deleteUser(userId, transaction);
     });
+  }
+
+  private async getUserRow(userId: string): Promise<UserRow> {
+    const row = await this.repository.findUser(userId);
+    if (row === undefined) {
+      throw new ApiError('session_unknown', 'The account no longer exists');
+    }
+    return row;
   }
 }
 

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, lte, ne, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, ne, type SQL } from 'drizzle-orm';
 import { users } from '../auth/auth.tables.js';
 import { type Database, InjectDatabase } from '../database/database.js';
+import { acquireTransactionLock } from '../database/transaction-lock.js';
 import { type EntitlementRow, entitlements } from './entitlements.tables.js';
 
 @Injectable()
@@ -30,8 +31,7 @@ export class EntitlementsRepository {
     subscriptionId: string,
     transaction: Database,
   ): Promise<EntitlementRow | undefined> {
-    const lockName = `subscription:${subscriptionId}`;
-    await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
+    await acquireTransactionLock(transaction, `subscription:${subscriptionId}`);
     const [row] = await transaction
       .select()
       .from(entitlements)

@@ -7,7 +7,7 @@ const boundarySchema = z.iso
     error: 'must be in the years 2000 to 2999',
   });
 
-const chartRangeSchema = z.enum(['1D', '7D', '30D', '1Y']).meta({ id: 'ChartRange' });
+export const chartRangeSchema = z.enum(['1D', '7D', '30D', '1Y']).meta({ id: 'ChartRange' });
 
 export const priceHistoryQuerySchema = z
   .object({

@@ -1,0 +1,27 @@
+import { Controller, Get } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import { CurrentPrincipal, type Principal } from '../../auth/access.decorators.js';
+import {
+  type DataExport,
+  dataExportSchema,
+  type DataSummary,
+  dataSummarySchema,
+} from './user-data.schemas.js';
+import { UserDataService } from './user-data.service.js';
+
+@Controller('me')
+export class UserDataController {
+  constructor(private readonly userData: UserDataService) {}
+
+  @Get('data-summary')
+  @ApiOkResponse({ standardSchema: dataSummarySchema })
+  getDataSummary(@CurrentPrincipal() { userId }: Principal): Promise<DataSummary> {
+    return this.userData.getSummary(userId);
+  }
+
+  @Get('export')
+  @ApiOkResponse({ standardSchema: dataExportSchema })
+  exportData(@CurrentPrincipal() { userId }: Principal): Promise<DataExport> {
+    return this.userData.buildExport(userId);
+  }
+}
