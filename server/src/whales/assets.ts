@@ -3,6 +3,7 @@ export const WHALE_ASSETS = ['BTC', 'ETH', 'USDT', 'USDC', 'DAI', 'WBTC', 'WETH'
 
 export type Chain = (typeof CHAINS)[number];
 export type WhaleAsset = (typeof WHALE_ASSETS)[number];
+export type EthereumAsset = Exclude<WhaleAsset, 'BTC'>;
 
 interface AssetDefinition {
   /** The catalog coin that prices the asset. */
@@ -26,3 +27,5 @@ export const ASSET_DEFINITIONS: Record<WhaleAsset, AssetDefinition> = {
     contract: '0xc02aaa39b223fe8d0a0e5c4f27ead9083c756cc2',
   },
 };
+
+export const STABLECOIN_IDS = ['tether', 'usd-coin', 'dai'];

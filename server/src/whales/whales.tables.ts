@@ -76,3 +76,4 @@ export const orphanedTransfers = pgTable(
 
 export type WhaleTransferRow = typeof whaleTransfers.$inferSelect;
 export type ScannedBlockRow = typeof scannedBlocks.$inferSelect;
+export type NewWhaleTransfer = typeof whaleTransfers.$inferInsert;

@@ -1,7 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import { beforeEach } from 'vitest';
+import { FakeBitcoinNode } from '../../dev/chains/fake-bitcoin-node.js';
+import { FakeEthereumNode } from '../../dev/chains/fake-ethereum-node.js';
 import { getOnlyRow } from '../../src/database/rows.js';
 import { whaleTransfers } from '../../src/whales/whales.tables.js';
-import type { TestApp } from './test-app.js';
+import { setUpTestApp, type TestApp } from './test-app.js';
 
 /** Omitted columns describe 100 BTC, worth $6M, that reached Coinbase just now. */
 export async function insertWhaleTransfer(
@@ -25,4 +28,21 @@ export async function insertWhaleTransfer(
     })
     .returning();
   return getOnlyRow(rows);
+}
+
+/** Starts an app that reads two fake nodes. Each test begins with empty chains. */
+export function setUpScannerApp(environment: Record<string, string> = {}) {
+  const bitcoin = new FakeBitcoinNode();
+  const ethereum = new FakeEthereumNode();
+  const app = setUpTestApp({ upstreams: [bitcoin, ethereum], environment });
+  beforeEach(() => {
+    bitcoin.resetState();
+    ethereum.resetState();
+  });
+  return { app, bitcoin, ethereum };
+}
+
+export function listStoredTransfers(app: TestApp) {
+  const { blockHeight, usdValue } = whaleTransfers;
+  return app.database.select().from(whaleTransfers).orderBy(blockHeight, usdValue);
 }
