@@ -5,6 +5,7 @@ import { createApp } from '../src/create-app.js';
 import { migrateDatabase } from '../src/database/migrate-database.js';
 import { TrainedImpactPredictor } from '../src/impact/trained-impact-predictor.js';
 import { exitWithError } from '../src/logging/exit-with-error.js';
+import { FakeChains } from './chains/fake-chains.js';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './database.js';
 import { FakeIdentityProvider } from './identity/fake-identity-provider.js';
 import { FakeStore } from './store/fake-store.js';
@@ -21,7 +22,7 @@ const DATA_SOURCE_VARIABLES = [
 ];
 
 function createFakeDataSources(): FakeUpstream[] {
-  return [];
+  return [new FakeChains()];
 }
 
 function createFakeServices(): FakeUpstream[] {

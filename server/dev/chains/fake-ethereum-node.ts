@@ -25,7 +25,10 @@ export class FakeEthereumNode extends FakeNode<FakeEthereumTransaction> {
   }
 }
 
-function encodeBlock(block: FakeBlock<FakeEthereumTransaction>, includesTransactions: boolean): object {
+function encodeBlock(
+  block: FakeBlock<FakeEthereumTransaction>,
+  includesTransactions: boolean,
+): object {
   return {
     number: encodeQuantity(block.height),
     hash: `0x${block.hash}`,

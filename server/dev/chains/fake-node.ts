@@ -8,7 +8,11 @@ import { hashSeed } from './transactions.js';
 const GENESIS_TIME_MS = Date.UTC(2025, 0, 1);
 const HEIGHT_DIGIT_COUNT = 8;
 
-const requestSchema = z.object({ id: z.unknown(), method: z.string(), params: z.array(z.unknown()) });
+const requestSchema = z.object({
+  id: z.unknown(),
+  method: z.string(),
+  params: z.array(z.unknown()),
+});
 
 export type RpcOutcome = { result: unknown } | { error: { code: number; message: string } };
 
@@ -64,7 +68,12 @@ export abstract class FakeNode<Transaction> implements FakeUpstream {
 
   mineBlock(transactions: Transaction[] = [], time = new Date()): void {
     const height = this.getTipHeight() + 1;
-    this.minedBlocks.push({ height, hash: buildBlockHash(randomUUID(), height), time, transactions });
+    this.minedBlocks.push({
+      height,
+      hash: buildBlockHash(randomUUID(), height),
+      time,
+      transactions,
+    });
   }
 
   /** Starts a reorganisation: the blocks mined next replace the last `blockCount` mined ones. */

@@ -5,7 +5,10 @@ import { ASSET_DEFINITIONS, type Chain, type EthereumAsset } from '../../src/wha
 import type { bitcoinTransactionSchema } from '../../src/whales/chains/bitcoin.schemas.js';
 import { encodeQuantity } from '../../src/whales/chains/ethereum-reader.js';
 import { TRANSFER_TOPIC, ZERO_ADDRESS } from '../../src/whales/chains/ethereum-transfers.js';
-import type { EthereumLog, ethereumTransactionSchema } from '../../src/whales/chains/ethereum.schemas.js';
+import type {
+  EthereumLog,
+  ethereumTransactionSchema,
+} from '../../src/whales/chains/ethereum.schemas.js';
 import { BUILT_IN_ADDRESSES } from '../../src/whales/labels/built-in-wallets.js';
 import { BURN_LABEL, MINT_LABEL, UNKNOWN_LABEL } from '../../src/whales/labels/labels.js';
 
@@ -36,7 +39,10 @@ export function hashSeed(seed: string): string {
   return createHash('sha256').update(seed).digest('hex');
 }
 
-export function buildBitcoinOutput(address: string, value: number): FakeBitcoinTransaction['vout'][number] {
+export function buildBitcoinOutput(
+  address: string,
+  value: number,
+): FakeBitcoinTransaction['vout'][number] {
   return { value, scriptPubKey: { hex: `0014${hashSeed(address).slice(0, 40)}`, address } };
 }
 
@@ -51,7 +57,10 @@ export function buildBitcoinTransfer(options: TransferOptions): FakeBitcoinTrans
   };
 }
 
-export function buildEthereumTransfer(asset: EthereumAsset, options: TransferOptions): FakeEthereumTransaction {
+export function buildEthereumTransfer(
+  asset: EthereumAsset,
+  options: TransferOptions,
+): FakeEthereumTransaction {
   const { hash, sender, recipient } = resolveTransfer('ethereum', options);
   const { contract, decimals } = ASSET_DEFINITIONS[asset];
   const value = encodeQuantity(BigInt(new Big(options.amount).times(`1e${decimals}`).toFixed(0)));

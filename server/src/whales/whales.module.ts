@@ -10,6 +10,14 @@ import { WhalesService } from './whales.service.js';
 
 @Module({
   controllers: [WhalesController],
-  providers: [WhalesService, WhalesRepository, ScannerJobs, ScannerService, ScannerRepository, BlockPricingService, BlockPricesRepository],
+  providers: [
+    WhalesService,
+    WhalesRepository,
+    ScannerJobs,
+    ScannerService,
+    ScannerRepository,
+    BlockPricingService,
+    BlockPricesRepository,
+  ],
 })
 export class WhalesModule {}

@@ -5,7 +5,9 @@ import { setUpTestApp } from '../support/test-app.js';
 import { createUser } from '../support/users.js';
 import { insertWhaleTransfer } from '../support/whales.js';
 
-const app = setUpTestApp({ environment: { BITCOIN_EXPLORER_URL: 'https://explorer.example/tx/{hash}' } });
+const app = setUpTestApp({
+  environment: { BITCOIN_EXPLORER_URL: 'https://explorer.example/tx/{hash}' },
+});
 
 async function getAsPremium(path: string) {
   const response = await app.request(await createUser(app, { isPremium: true })).get(path);
@@ -20,7 +22,12 @@ describe('GET /whales', () => {
   beforeEach(async () => {
     const transfers = [
       { asset: 'BTC', coinId: 'bitcoin', usdValue: '1000000', ts: new Date('2026-03-01T01:00Z') },
-      { asset: 'ETH', coinId: 'ethereum', usdValue: '999999.99', ts: new Date('2026-03-01T02:00Z') },
+      {
+        asset: 'ETH',
+        coinId: 'ethereum',
+        usdValue: '999999.99',
+        ts: new Date('2026-03-01T02:00Z'),
+      },
       { asset: 'WBTC', coinId: 'bitcoin', usdValue: '600000', ts: new Date('2026-03-01T03:00Z') },
       { asset: 'USDT', coinId: 'tether', usdValue: '20000000', ts: new Date('2026-03-01T04:00Z') },
     ] as const;
@@ -44,7 +51,10 @@ describe('GET /whales', () => {
     const firstPage = await getAsPremium('/whales?limit=1');
     const secondPage = await getAsPremium(`/whales?limit=1&cursor=${firstPage.nextCursor}`);
 
-    expect([...listAssets(firstPage), ...listAssets(secondPage)].toSorted()).toEqual(['DAI', 'USDT']);
+    expect([...listAssets(firstPage), ...listAssets(secondPage)].toSorted()).toEqual([
+      'DAI',
+      'USDT',
+    ]);
   });
 
   it.each([
@@ -55,7 +65,10 @@ describe('GET /whales', () => {
     ['to', '0000-01-01T00:00:00Z'],
     ['cursor', 'abc'],
   ])('rejects %s=%s by naming the field', async (field, value) => {
-    expect(await getAsPremium(`/whales?${field}=${value}`)).toMatchObject({ statusCode: 400, field });
+    expect(await getAsPremium(`/whales?${field}=${value}`)).toMatchObject({
+      statusCode: 400,
+      field,
+    });
   });
 
   describe.each([

@@ -26,10 +26,19 @@ async function getSourceHealth() {
 describe('/health', () => {
   it.each([
     [{ statusCode: 401 }, 'Request failed with status code 401'],
-    [{ statusCode: 200, body: '<html>' }, 'getblockcount returned HTTP 200 without a JSON-RPC body'],
+    [
+      { statusCode: 200, body: '<html>' },
+      'getblockcount returned HTTP 200 without a JSON-RPC body',
+    ],
     [{ statusCode: 200, body: { result: null } }, 'getblockcount returned no result'],
-    [{ statusCode: 500, body: { result: null, error: { code: -28 } } }, 'getblockcount failed with JSON-RPC error -28'],
-    [{ statusCode: 200, body: { error: { code: -1, message: 'bad key secret' } } }, 'getblockcount failed with JSON-RPC error -1'],
+    [
+      { statusCode: 500, body: { result: null, error: { code: -28 } } },
+      'getblockcount failed with JSON-RPC error -28',
+    ],
+    [
+      { statusCode: 200, body: { error: { code: -1, message: 'bad key secret' } } },
+      'getblockcount failed with JSON-RPC error -1',
+    ],
   ])('describes the response %j without quoting it', async (failure, error) => {
     bitcoin.failure = failure;
 
@@ -43,7 +52,9 @@ describe('/health', () => {
 
     await app.runJob('scan-bitcoin');
 
-    expect(await getSourceHealth()).toMatchObject({ error: 'maxContentLength size of 67108864 exceeded' });
+    expect(await getSourceHealth()).toMatchObject({
+      error: 'maxContentLength size of 67108864 exceeded',
+    });
   });
 
   it('names the coin whose price a block waits for', async () => {
@@ -51,7 +62,9 @@ describe('/health', () => {
 
     await app.runJob('scan-bitcoin');
 
-    expect(await getSourceHealth()).toMatchObject({ error: 'No price of bitcoin is stored for 2026-03-01T12:00:00.000Z' });
+    expect(await getSourceHealth()).toMatchObject({
+      error: 'No price of bitcoin is stored for 2026-03-01T12:00:00.000Z',
+    });
   });
 
   it('reports a node that is still synchronising', async () => {
@@ -59,7 +72,9 @@ describe('/health', () => {
 
     await app.runJob('scan-bitcoin');
 
-    expect(await getSourceHealth()).toMatchObject({ error: "The node's tip 0 is far below the scanned height 900" });
+    expect(await getSourceHealth()).toMatchObject({
+      error: "The node's tip 0 is far below the scanned height 900",
+    });
   });
 });
 

@@ -12,7 +12,12 @@ const { app, ethereum } = setUpScannerApp();
 
 beforeEach(async () => {
   vi.useFakeTimers({ toFake: ['Date'], now: NOW });
-  await insertCoins(app, BITCOIN, { ...ETHEREUM, volume24hUsd: '9000000000' }, { id: 'tether', priceUsd: '1' });
+  await insertCoins(
+    app,
+    BITCOIN,
+    { ...ETHEREUM, volume24hUsd: '9000000000' },
+    { id: 'tether', priceUsd: '1' },
+  );
 });
 
 async function mineAndScan(asset: EthereumAsset, amount: string, time = NOW) {
@@ -58,7 +63,9 @@ describe('pricing', () => {
 
   it('prices an old block at its own time', async () => {
     const blockTime = subHours(NOW, 1);
-    await app.database.insert(pricePoints).values({ coinId: 'ethereum', ts: subMinutes(blockTime, 1), priceUsd: '2000' });
+    await app.database
+      .insert(pricePoints)
+      .values({ coinId: 'ethereum', ts: subMinutes(blockTime, 1), priceUsd: '2000' });
 
     await mineAndScan('ETH', '1000', blockTime);
 

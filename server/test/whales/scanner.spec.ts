@@ -25,7 +25,10 @@ async function listAmounts() {
 /** Starts a second application on the same database and nodes. */
 async function startSecondApp() {
   const secondApp = new TestApp();
-  secondApp.nest = await createApp({ config: app.nest.get(APP_CONFIG), impactPredictor: new TrainedImpactPredictor() });
+  secondApp.nest = await createApp({
+    config: app.nest.get(APP_CONFIG),
+    impactPredictor: new TrainedImpactPredictor(),
+  });
   onTestFinished(() => secondApp.nest.close());
   await secondApp.nest.init();
   return secondApp;
@@ -36,13 +39,15 @@ describe.each([
     jobName: 'scan-bitcoin',
     node: bitcoin,
     initialBlockCount: 18,
-    mineTransfer: (amount: string) => bitcoin.mineBlock([buildBitcoinTransfer({ amount, seed: amount })]),
+    mineTransfer: (amount: string) =>
+      bitcoin.mineBlock([buildBitcoinTransfer({ amount, seed: amount })]),
   },
   {
     jobName: 'scan-ethereum',
     node: ethereum,
     initialBlockCount: 150,
-    mineTransfer: (amount: string) => ethereum.mineBlock([buildEthereumTransfer('ETH', { amount, seed: amount })]),
+    mineTransfer: (amount: string) =>
+      ethereum.mineBlock([buildEthereumTransfer('ETH', { amount, seed: amount })]),
   },
 ])('$jobName', ({ jobName, node, initialBlockCount, mineTransfer }) => {
   /** Mines one block for each amount. Equal amounts give the same transaction. */

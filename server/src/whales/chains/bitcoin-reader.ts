@@ -3,7 +3,11 @@ import { fromUnixTime } from 'date-fns';
 import { z } from 'zod';
 import type { ExchangeDirectory } from '../labels/exchange-directory.js';
 import { extractBitcoinTransfer } from './bitcoin-transfers.js';
-import { bitcoinBlockSchema, bitcoinHashSchema, type BitcoinTransaction } from './bitcoin.schemas.js';
+import {
+  bitcoinBlockSchema,
+  bitcoinHashSchema,
+  type BitcoinTransaction,
+} from './bitcoin.schemas.js';
 import type { ChainBlock, ChainReader } from './chain-reader.js';
 import type { JsonRpcClient } from './json-rpc-client.js';
 
@@ -34,7 +38,8 @@ export class BitcoinReader implements ChainReader {
     const block = await this.client.callMethod('getblock', params, bitcoinBlockSchema, signal);
     if (block.tx.some(isMissingPrevout)) {
       this.logger.warn({
-        message: 'getblock returned no prevout, so amounts include change; use Bitcoin Core 23 or later',
+        message:
+          'getblock returned no prevout, so amounts include change; use Bitcoin Core 23 or later',
         height,
       });
     }

@@ -31,9 +31,17 @@ describe('extractBitcoinTransfer', () => {
   it.each<[string, BitcoinsByAddress, bigint]>([
     ['excludes an output to an input script', { recipient: 1, sender: 999 }, 1_0000_0000n],
     ['excludes one of two outputs that holds 99%', { recipient: 10, other: 990 }, 10_0000_0000n],
-    ['includes one of two outputs just under 99%', { recipient: 10.01, other: 989.99 }, 1000_0000_0000n],
+    [
+      'includes one of two outputs just under 99%',
+      { recipient: 10.01, other: 989.99 },
+      1000_0000_0000n,
+    ],
     ['includes a labelled output that holds 99%', { recipient: 1, kraken: 999 }, 1000_0000_0000n],
-    ['includes a 99% output when the other is change', { recipient: 999, sender: 1 }, 999_0000_0000n],
+    [
+      'includes a 99% output when the other is change',
+      { recipient: 999, sender: 1 },
+      999_0000_0000n,
+    ],
     ['includes a 99% output among three', { first: 1, second: 1, third: 998 }, 1000_0000_0000n],
     ['sums without floating-point error', { first: 0.1, second: 0.2, third: 1.15 }, 1_4500_0000n],
   ])('%s', (_title, outputs, expectedSatoshis) => {
@@ -51,7 +59,10 @@ describe('extractBitcoinTransfer', () => {
   it('recognises change to a script that has no address', () => {
     const output = { value: 40, scriptPubKey: { hex: '41ac' } };
 
-    const transfer = extractFromWire([{ prevout: { ...output, value: 50 } }], [output, ...buildOutputs({ recipient: 10 })]);
+    const transfer = extractFromWire(
+      [{ prevout: { ...output, value: 50 } }],
+      [output, ...buildOutputs({ recipient: 10 })],
+    );
 
     expect(transfer?.baseUnits).toBe(10_0000_0000n);
   });
@@ -63,7 +74,9 @@ describe('extractBitcoinTransfer', () => {
   });
 
   it('names the sender from a labelled input that is not the largest', () => {
-    expect(extractTransfer({ deposit: 90, kraken: 10 }, { recipient: 100 })?.fromLabel).toBe('Kraken');
+    expect(extractTransfer({ deposit: 90, kraken: 10 }, { recipient: 100 })?.fromLabel).toBe(
+      'Kraken',
+    );
   });
 
   it.each([

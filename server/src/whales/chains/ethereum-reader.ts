@@ -33,14 +33,24 @@ export class EthereumReader implements ChainReader {
 
   async getBlockHash(height: number, signal: AbortSignal): Promise<string> {
     const params = [encodeQuantity(height), false];
-    const header = await this.client.callMethod('eth_getBlockByNumber', params, ethereumHeaderSchema, signal);
+    const header = await this.client.callMethod(
+      'eth_getBlockByNumber',
+      params,
+      ethereumHeaderSchema,
+      signal,
+    );
     return header.hash;
   }
 
   async getBlock(height: number, signal: AbortSignal): Promise<ChainBlock> {
     const blockNumber = encodeQuantity(height);
     const [block, receipts] = await Promise.all([
-      this.client.callMethod('eth_getBlockByNumber', [blockNumber, true], ethereumBlockSchema, signal),
+      this.client.callMethod(
+        'eth_getBlockByNumber',
+        [blockNumber, true],
+        ethereumBlockSchema,
+        signal,
+      ),
       this.client.callMethod('eth_getBlockReceipts', [blockNumber], receiptsSchema, signal),
     ]);
     const receiptsByHash = new Map(receipts.map((receipt) => [receipt.transactionHash, receipt]));

@@ -15,12 +15,28 @@ function padToWord(hex: string) {
 }
 
 function buildLog(from = SENDER, to = RECIPIENT, address = USDT) {
-  return { address, topics: [TRANSFER_TOPIC, padToWord(from), padToWord(to)], data: padToWord('0x64') };
+  return {
+    address,
+    topics: [TRANSFER_TOPIC, padToWord(from), padToWord(to)],
+    data: padToWord('0x64'),
+  };
 }
 
 function extractTransfers(transactionFields: object, receiptFields: object = {}) {
-  const transaction = { hash: HASH, from: SENDER, to: RECIPIENT, value: '0x0', ...transactionFields };
-  const receipt = { transactionHash: HASH, blockHash: HASH, status: '0x1', logs: [], ...receiptFields };
+  const transaction = {
+    hash: HASH,
+    from: SENDER,
+    to: RECIPIENT,
+    value: '0x0',
+    ...transactionFields,
+  };
+  const receipt = {
+    transactionHash: HASH,
+    blockHash: HASH,
+    status: '0x1',
+    logs: [],
+    ...receiptFields,
+  };
   return extractEthereumTransfers(
     ethereumTransactionSchema.parse(transaction),
     ethereumReceiptSchema.parse(receipt),
@@ -81,8 +97,18 @@ describe('extractEthereumTransfers', () => {
   });
 
   it.each([
-    ['Issue', 'mint', 'unknown', '0xcb8241adb0c3fdb35b70c24ce35c5eb0c17af7431c99f827d44a445ca624176a'],
-    ['Redeem', 'unknown', 'burn', '0x702d5967f45f6513a38ffc42d6ba9bf230bd40e8f53b16363c7eb4fd2deb9a44'],
+    [
+      'Issue',
+      'mint',
+      'unknown',
+      '0xcb8241adb0c3fdb35b70c24ce35c5eb0c17af7431c99f827d44a445ca624176a',
+    ],
+    [
+      'Redeem',
+      'unknown',
+      'burn',
+      '0x702d5967f45f6513a38ffc42d6ba9bf230bd40e8f53b16363c7eb4fd2deb9a44',
+    ],
   ])("labels USDT's %s event as from %s to %s", (_event, fromLabel, toLabel, topic) => {
     const transfers = extractFromLogs({ ...buildLog(), topics: [topic] });
 

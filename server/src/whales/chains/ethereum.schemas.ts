@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-const hexSchema = z.string().toLowerCase().regex(/^0x[0-9a-f]*$/);
+const hexSchema = z
+  .string()
+  .toLowerCase()
+  .regex(/^0x[0-9a-f]*$/);
 const hashSchema = hexSchema.length(66);
 const quantitySchema = hexSchema.min(3).transform((text) => BigInt(text));
 

@@ -57,7 +57,9 @@ describe('readWalletsFile', () => {
   });
 
   it('lists every bad row in one error', async () => {
-    await expect(readContent(`${HEADER}\nbad\n${ROW}\nbad`)).rejects.toThrow(/line 2: .*\nline 4: /);
+    await expect(readContent(`${HEADER}\nbad\n${ROW}\nbad`)).rejects.toThrow(
+      /line 2: .*\nline 4: /,
+    );
   });
 
   it('rejects a name that is not valid UTF-8', async () => {
@@ -67,6 +69,8 @@ describe('readWalletsFile', () => {
   });
 
   it('rejects a file without a header', async () => {
-    await expect(readContent(ROW)).rejects.toThrow('no header row has the columns chain, address, exchange');
+    await expect(readContent(ROW)).rejects.toThrow(
+      'no header row has the columns chain, address, exchange',
+    );
   });
 });

@@ -51,7 +51,9 @@ function parseWalletsCsv(text: string): ExchangeWallet[] {
       const wallet = parseWallet(cells, header.cells);
       const firstWallet = walletsByAddress.get(wallet.address) ?? wallet;
       if (firstWallet.exchange.toLowerCase() !== wallet.exchange.toLowerCase()) {
-        throw new Error(`address "${wallet.address}" is already listed for ${firstWallet.exchange}`);
+        throw new Error(
+          `address "${wallet.address}" is already listed for ${firstWallet.exchange}`,
+        );
       }
       walletsByAddress.set(wallet.address, firstWallet);
     } catch (error) {
@@ -94,7 +96,11 @@ function parseRows(lines: string[], header: Header): Row[] {
 
 /** Text copied from a web page carries zero-width characters and no-break spaces. */
 function normalizeCell(cell: string): string {
-  return cell.normalize().replace(/\p{Format}/gu, '').replace(/\s+/g, ' ').trim();
+  return cell
+    .normalize()
+    .replace(/\p{Format}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 function parseWallet(cells: string[], columnNames: string[]): ExchangeWallet {

@@ -12,7 +12,11 @@ export interface CoinPrices extends Pick<CoinRow, 'priceUsd' | 'updatedAt' | 'vo
 export class BlockPricesRepository {
   constructor(@InjectDatabase() private readonly database: Database) {}
 
-  async findPrices(coinId: string, time: Date, toleranceMinutes: number): Promise<CoinPrices | undefined> {
+  async findPrices(
+    coinId: string,
+    time: Date,
+    toleranceMinutes: number,
+  ): Promise<CoinPrices | undefined> {
     const { priceUsd, updatedAt, volume24hUsd } = coins;
     const historicalPriceUsd = selectPriceAt(coinId, time, toleranceMinutes);
     const [row] = await this.database

@@ -33,7 +33,9 @@ export class ScannerJobs implements OnModuleInit {
 
   async onModuleInit(): Promise<void> {
     const { BITCOIN_RPC_URL, ETHEREUM_RPC_URL, EXCHANGE_WALLETS_FILE } = this.config;
-    const operatorWallets = EXCHANGE_WALLETS_FILE ? await readWalletsFile(EXCHANGE_WALLETS_FILE) : [];
+    const operatorWallets = EXCHANGE_WALLETS_FILE
+      ? await readWalletsFile(EXCHANGE_WALLETS_FILE)
+      : [];
     const directory = new ExchangeDirectory(operatorWallets);
 
     this.health.registerSource('bitcoin', BITCOIN_RPC_URL !== undefined);

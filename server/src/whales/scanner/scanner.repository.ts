@@ -36,7 +36,9 @@ export class ScannerRepository {
     return this.database.transaction(async (transaction) => {
       await transaction.insert(scannedBlocks).values(block);
       const isExpired = lte(scannedBlocks.height, block.height - RETAINED_BLOCK_COUNT);
-      await transaction.delete(scannedBlocks).where(and(eq(scannedBlocks.chain, block.chain), isExpired));
+      await transaction
+        .delete(scannedBlocks)
+        .where(and(eq(scannedBlocks.chain, block.chain), isExpired));
       for (let offset = 0; offset < transfers.length; offset += INSERT_BATCH_SIZE) {
         await insertTransfers(transaction, transfers.slice(offset, offset + INSERT_BATCH_SIZE));
       }
@@ -67,7 +69,10 @@ export class ScannerRepository {
 }
 
 /** A transfer that was orphaned gets its earlier `id` and `detectedAt` back. */
-async function insertTransfers(transaction: Database, transfers: NewWhaleTransfer[]): Promise<void> {
+async function insertTransfers(
+  transaction: Database,
+  transfers: NewWhaleTransfer[],
+): Promise<void> {
   const txHashes = transfers.map(({ txHash }) => txHash);
   const identities = await transaction
     .delete(orphanedTransfers)
@@ -75,7 +80,8 @@ async function insertTransfers(transaction: Database, transfers: NewWhaleTransfe
     .returning();
   const rows = transfers.map((transfer) => {
     const identity = identities.find(
-      ({ txHash, transferIndex }) => txHash === transfer.txHash && transferIndex === transfer.transferIndex,
+      ({ txHash, transferIndex }) =>
+        txHash === transfer.txHash && transferIndex === transfer.transferIndex,
     );
     return { ...transfer, ...identity };
   });

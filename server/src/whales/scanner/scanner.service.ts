@@ -54,7 +54,9 @@ export class ScannerService {
     // A node that lags, as one behind a load balancer may, has not dropped the blocks above its tip.
     const comparableBlocks = blocks.filter(({ height }) => height <= tipHeight);
     if (cursor && comparableBlocks.length === 0) {
-      throw new Error(`The node's tip ${tipHeight} is far below the scanned height ${cursor.height}`);
+      throw new Error(
+        `The node's tip ${tipHeight} is far below the scanned height ${cursor.height}`,
+      );
     }
     const forkHeight = await findForkHeight(reader, comparableBlocks, signal);
     if (forkHeight === null) {
