@@ -1,3 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { subHours } from 'date-fns/subHours';
+import { LRUCache } from 'lru-cache';
 import { calculateCycleTrend, calculateNoise } from './price-curves.js';
 import { buildSampleCoins, type SampleCoin } from './sample-coins.js';
 
@@ -8,26 +11,65 @@ const MARKET_SEED = 0;
 const MARKET_DAILY_VOLATILITY = 0.019;
 const ALTCOIN_DAILY_VOLATILITY = 0.026;
 const STABLECOIN_DEVIATION = 0.0003;
+const DAILY_RANGE_SPACING_MS = 5 * 60_000;
+
+interface DailyStatistics {
+  last: number;
+  open: number;
+  high: number;
+  low: number;
+}
 
 /** Prices as a seeded function of time, shared by all fakes so that their data agrees. */
 export class SampleMarket {
-  readonly coins = buildSampleCoins();
-  private readonly coinsById = new Map(this.coins.map((coin) => [coin.id, coin]));
+  private readonly coinsById: Map<string, SampleCoin>;
   private readonly pins = new Map<string, { priceUsd: number; pinnedAt: Date }>();
+  private readonly lastDayPrices = new LRUCache<string, number[]>({
+    max: 1000,
+    ttl: DAILY_RANGE_SPACING_MS,
+    memoMethod: (coinId) =>
+      this.listPrices(coinId, 1, DAILY_RANGE_SPACING_MS).map(([, priceUsd]) => priceUsd),
+  });
+
+  constructor(readonly coins = buildSampleCoins()) {
+    this.coinsById = new Map(coins.map((coin) => [coin.id, coin]));
+  }
+
+  getCoin(coinId: string): SampleCoin {
+    const coin = this.coinsById.get(coinId);
+    if (coin === undefined) {
+      throw new Error(`No sample coin has the id ${coinId}`);
+    }
+    return coin;
+  }
 
   getPriceUsd(coinId: string, time: Date): number {
     const pin = this.pins.get(coinId);
     if (pin !== undefined && time >= pin.pinnedAt) {
       return pin.priceUsd;
     }
-    const coin = this.coinsById.get(coinId);
-    if (coin === undefined) {
-      throw new Error(`No sample coin has the id ${coinId}`);
-    }
+    const coin = this.getCoin(coinId);
     const logChange =
       calculateLogPrice(coin, time.getTime()) - calculateLogPrice(coin, REFERENCE_TIME_MS);
     const priceUsd = coin.referencePriceUsd * Math.exp(logChange);
     return Number(priceUsd.toPrecision(PRICE_SIGNIFICANT_DIGITS));
+  }
+
+  /** Returns `[timeMs, priceUsd]` at each multiple of `spacingMs` in the last `dayCount` days. */
+  listPrices(coinId: string, dayCount: number, spacingMs: number): [number, number][] {
+    const lastTimeMs = Math.floor(Date.now() / spacingMs) * spacingMs;
+    const pointCount = (dayCount * millisecondsInDay) / spacingMs;
+    return Array.from({ length: pointCount }, (_, index) => {
+      const timeMs = lastTimeMs - (pointCount - 1 - index) * spacingMs;
+      return [timeMs, this.getPriceUsd(coinId, new Date(timeMs))];
+    });
+  }
+
+  getDailyStatistics(coinId: string, now: Date): DailyStatistics {
+    const last = this.getPriceUsd(coinId, now);
+    const open = this.getPriceUsd(coinId, subHours(now, 24));
+    const prices = [last, open, ...this.lastDayPrices.memo(coinId)];
+    return { last, open, high: Math.max(...prices), low: Math.min(...prices) };
   }
 
   /** Holds the price from now on. Earlier prices stay as they were. */

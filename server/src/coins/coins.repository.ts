@@ -26,6 +26,11 @@ export class CoinsRepository {
       .orderBy(coins.rank, coins.id);
   }
 
+  listPrices(): Promise<Pick<CoinRow, 'id' | 'priceUsd' | 'change24hPct' | 'updatedAt'>[]> {
+    const { id, priceUsd, change24hPct, updatedAt } = coins;
+    return this.database.select({ id, priceUsd, change24hPct, updatedAt }).from(coins);
+  }
+
   async findCoin(id: string): Promise<CoinRow | undefined> {
     const [coin] = await this.listCoinsByIds([id]);
     return coin;

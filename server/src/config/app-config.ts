@@ -25,7 +25,9 @@ const configSchema = z.object({
   NEWS_FEED_URLS: createListSchema(httpUrlSchema),
 
   COIN_CATALOG_URL: httpUrlSchema.optional(),
+  COIN_CATALOG_REQUESTS_PER_MINUTE: z.coerce.number().int().min(4).default(10),
   EXCHANGE_REST_URL: httpUrlSchema.optional(),
+  EXCHANGE_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(600),
   EXCHANGE_STREAM_URL: z.url({ protocol: /^wss?$/, error: 'must be a ws or wss URL' }).optional(),
   FIAT_RATES_URL: httpUrlSchema.optional(),
   DATA_ATTRIBUTION: z.string().max(200).optional(),

@@ -32,8 +32,12 @@ export const priceBackfills = pgTable('price_backfills', {
     .references(() => coins.id),
   /** Points may be missing from this time on. Null while the history is complete. */
   missingSince: timestamptz(),
+  /** Counts the times that points were marked as missing. */
+  revision: integer().notNull().default(0),
   /** When a user first asked for the chart while points were missing. */
   viewedAt: timestamptz(),
   failureCount: integer().notNull().default(0),
   retryAt: timestamptz(),
 });
+
+export type PriceBackfillRow = typeof priceBackfills.$inferSelect;

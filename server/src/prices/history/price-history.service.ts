@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../../api/api-error.js';
 import { CoinsRepository } from '../../coins/coins.repository.js';
+import { BackfillService } from './backfill.service.js';
 import { resolveChartWindow } from './chart-window.js';
 import type { PriceHistory, PriceHistoryQuery } from './price-history.schemas.js';
 import { PricePointsRepository } from './price-points.repository.js';
@@ -10,6 +11,7 @@ export class PriceHistoryService {
   constructor(
     private readonly coins: CoinsRepository,
     private readonly points: PricePointsRepository,
+    private readonly backfill: BackfillService,
   ) {}
 
   /** The last point is the coin's current price when that lies inside the window. */
@@ -18,7 +20,7 @@ export class PriceHistoryService {
     if (coin === undefined) {
       throw new ApiError('not_found', `No coin has the id ${coinId}`);
     }
-    const isLoading = false;
+    const isLoading = await this.backfill.requestHistory(coinId);
     const window = resolveChartWindow(query, new Date());
     const points = await this.points.listPoints(coinId, window);
 

@@ -1,0 +1,79 @@
+import axios from 'axios';
+import { millisecondsInMinute } from 'date-fns/constants';
+import PQueue from 'p-queue';
+import { z } from 'zod';
+import { getRetryAfterMs, requestJson, type UpstreamRequest } from './http-client.js';
+
+const BURST_REQUEST_COUNT = 3;
+const DEFAULT_RETRY_AFTER_MS = 60_000;
+const MAX_RETRY_AFTER_MS = 24 * 60 * 60_000;
+/** An exchange answers 418 to an address that ignored a 429. */
+const THROTTLING_STATUSES = [418, 429];
+const QUEUE_PRIORITIES = { polling: 1, backfill: 0 };
+
+/** The catalog can report throttling in the body of an HTTP 200 response. */
+const throttlingBodySchema = z.object({ status: z.object({ error_code: z.literal(429) }) });
+
+interface PrioritizedRequest extends UpstreamRequest {
+  priority: keyof typeof QUEUE_PRIORITIES;
+  signal: AbortSignal;
+}
+
+export class SourceThrottledError extends Error {
+  constructor(retryAtMs: number) {
+    super(`The source throttles requests until ${new Date(retryAtMs).toISOString()}`);
+  }
+}
+
+/** Paces this process's requests to one source, and sends none while the source throttles. */
+export class RateLimitedClient {
+  private readonly slots: PQueue;
+  private retryAtMs = 0;
+
+  constructor(requestsPerMinute: number) {
+    this.slots = new PQueue({
+      intervalCap: BURST_REQUEST_COUNT,
+      interval: (BURST_REQUEST_COUNT * millisecondsInMinute) / requestsPerMinute,
+    });
+  }
+
+  async requestJson<Body>(request: PrioritizedRequest, schema: z.ZodType<Body>): Promise<Body> {
+    const { priority, ...upstreamRequest } = request;
+    await this.waitForSlot(QUEUE_PRIORITIES[priority], request.signal);
+    if (Date.now() < this.retryAtMs) {
+      throw new SourceThrottledError(this.retryAtMs);
+    }
+    const body = await requestJson(upstreamRequest, z.unknown()).catch((error: unknown) => {
+      throw isThrottlingError(error) ? this.suspendRequests(getRetryAfterMs(error)) : error;
+    });
+    if (throttlingBodySchema.safeParse(body).success) {
+      throw this.suspendRequests(DEFAULT_RETRY_AFTER_MS);
+    }
+    return schema.parse(body);
+  }
+
+  private waitForSlot(priority: number, signal: AbortSignal): Promise<void> {
+    signal.throwIfAborted();
+    return new Promise((resolve, reject) => {
+      const rejectOnAbort = (): void => reject(signal.reason);
+      const grantSlot = (): void => {
+        signal.removeEventListener('abort', rejectOnAbort);
+        resolve();
+      };
+      signal.addEventListener('abort', rejectOnAbort);
+      void this.slots.add(grantSlot, { priority });
+    });
+  }
+
+  private suspendRequests(retryAfterMs: number): SourceThrottledError {
+    const delayMs = Math.min(retryAfterMs || DEFAULT_RETRY_AFTER_MS, MAX_RETRY_AFTER_MS);
+    this.retryAtMs = Date.now() + delayMs;
+    return new SourceThrottledError(this.retryAtMs);
+  }
+}
+
+function isThrottlingError(error: unknown): boolean {
+  const hasThrottlingStatus =
+    axios.isAxiosError(error) && THROTTLING_STATUSES.includes(error.response?.status ?? 0);
+  return hasThrottlingStatus || getRetryAfterMs(error) > 0;
+}

@@ -1,0 +1,89 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { max } from 'date-fns/max';
+import type { AppConfig } from '../../config/app-config.js';
+import { InjectConfig } from '../../config/config.module.js';
+import { SourceHealthService } from '../../health/source-health.service.js';
+import { JobRegistry } from '../../jobs/job-registry.js';
+import { PricesService } from '../prices.service.js';
+import { ExchangePairsService, type PairMapping } from './exchange-pairs.service.js';
+import { mergeTickers } from './latest-tickers.js';
+import { PriceStreamSource, type Ticker } from './price-stream-source.js';
+import { toPriceQuote } from './ticker-rules.js';
+
+const SOURCE_NAME = 'exchange-stream';
+const TAKEOVER_INTERVAL_MS = 5000;
+const CONFIRMATION_INTERVAL_MS = 10_000;
+const MIN_RECONNECT_DELAY_MS = 500;
+const MAX_RECONNECT_DELAY_MS = 30_000;
+
+/** Holds the exchange stream in the one process that has the job's lock. */
+@Injectable()
+export class ExchangeStreamService implements OnModuleInit {
+  constructor(
+    @InjectConfig() private readonly config: AppConfig,
+    private readonly source: PriceStreamSource,
+    private readonly pairs: ExchangePairsService,
+    private readonly prices: PricesService,
+    private readonly jobs: JobRegistry,
+    private readonly health: SourceHealthService,
+  ) {}
+
+  onModuleInit(): void {
+    const isConfigured = this.config.EXCHANGE_STREAM_URL !== undefined;
+    this.health.registerSource(SOURCE_NAME, isConfigured);
+    if (isConfigured) {
+      this.jobs.registerRecurringJob({
+        name: 'stream-exchange-prices',
+        intervalMs: TAKEOVER_INTERVAL_MS,
+        run: (signal) => this.streamWithReconnect(signal),
+      });
+    }
+  }
+
+  /** Ends by throwing when `signal` aborts. */
+  private async streamWithReconnect(signal: AbortSignal): Promise<void> {
+    let delayMs = MIN_RECONNECT_DELAY_MS;
+    while (true) {
+      const startedAtMs = Date.now();
+      try {
+        await this.consumeStream(signal);
+      } catch (error) {
+        signal.throwIfAborted();
+        await this.health.recordFailure(SOURCE_NAME, error);
+      }
+      const wasStable = Date.now() - startedAtMs > MAX_RECONNECT_DELAY_MS;
+      delayMs = wasStable ? MIN_RECONNECT_DELAY_MS : Math.min(delayMs * 2, MAX_RECONNECT_DELAY_MS);
+      await sleep(delayMs, undefined, { signal });
+    }
+  }
+
+  private async consumeStream(signal: AbortSignal): Promise<void> {
+    const latestBySymbol = new Map<string, Ticker>();
+    let mapping: PairMapping | null = null;
+    let confirmedAtMs = 0;
+
+    for await (const tickers of this.source.streamTickers(signal)) {
+      mergeTickers(latestBySymbol, tickers);
+      if (mapping !== null && Date.now() - confirmedAtMs < CONFIRMATION_INTERVAL_MS) {
+        await this.applyTickers(tickers, mapping);
+        continue;
+      }
+      mapping = await this.pairs.matchPairs(latestBySymbol);
+      // Only changed pairs are sent, so every price seen on this connection is still current.
+      const eventTime = max(tickers.map((ticker) => ticker.eventTime));
+      const confirmedTickers = [...latestBySymbol.values()].map((ticker) => ({ ...ticker, eventTime }));
+      confirmedAtMs = Date.now();
+      await this.applyTickers(confirmedTickers, mapping);
+      await this.health.recordSuccess(SOURCE_NAME);
+    }
+  }
+
+  private async applyTickers(tickers: Ticker[], mapping: PairMapping): Promise<void> {
+    const quotes = tickers.flatMap((ticker) => {
+      const coinId = mapping.coinIdsBySymbol.get(ticker.symbol);
+      return coinId ? [toPriceQuote(ticker, coinId, mapping.usdPerUsdt)] : [];
+    });
+    await this.prices.applyQuotes(quotes, 'exchange');
+  }
+}
