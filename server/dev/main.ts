@@ -8,6 +8,8 @@ import { exitWithError } from '../src/logging/exit-with-error.js';
 import { FakeChains } from './chains/fake-chains.js';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './database.js';
 import { FakeIdentityProvider } from './identity/fake-identity-provider.js';
+import { createMarketFakes } from './market/market-fakes.js';
+import { SampleMarket } from './market/sample-market.js';
 import { FakeStore } from './store/fake-store.js';
 import { type FakeUpstream, startUpstreamServer } from './upstream-server.js';
 
@@ -22,7 +24,8 @@ const DATA_SOURCE_VARIABLES = [
 ];
 
 function createFakeDataSources(): FakeUpstream[] {
-  return [new FakeChains()];
+  const market = new SampleMarket();
+  return [...createMarketFakes(market), new FakeChains()];
 }
 
 function createFakeServices(): FakeUpstream[] {

@@ -223,6 +223,7 @@ CREATE TABLE "exchange_pairs" (
 CREATE TABLE "price_backfills" (
 	"coin_id" text PRIMARY KEY NOT NULL,
 	"missing_since" timestamp (3) with time zone,
+	"revision" integer DEFAULT 0 NOT NULL,
 	"viewed_at" timestamp (3) with time zone,
 	"failure_count" integer DEFAULT 0 NOT NULL,
 	"retry_at" timestamp (3) with time zone

@@ -54,7 +54,9 @@ export class FakeCatalog implements FakeUpstream {
     server.get(`${PATH_PREFIX}/logos/:id`, (request, reply) => {
       const { symbol } = this.market.getCoin(coinParamsSchema.parse(request.params).id);
       reply.type('image/png');
-      return readFile(require.resolve(`cryptocurrency-icons/128/color/${symbol.toLowerCase()}.png`));
+      return readFile(
+        require.resolve(`cryptocurrency-icons/128/color/${symbol.toLowerCase()}.png`),
+      );
     });
   }
 

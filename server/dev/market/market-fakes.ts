@@ -7,5 +7,10 @@ import type { SampleMarket } from './sample-market.js';
 
 export function createMarketFakes(market: SampleMarket): FakeUpstream[] {
   const exchange = new FakeExchange(market);
-  return [new FakeCatalog(market), exchange, new PriceControls(market, exchange), new FakeFiatRates()];
+  return [
+    new FakeCatalog(market),
+    exchange,
+    new PriceControls(market, exchange),
+    new FakeFiatRates(),
+  ];
 }

@@ -31,7 +31,9 @@ export class CatalogClient implements CoinCatalogSource {
       if (offset === 0 && rows.length === 0) {
         throw new Error('The first page of the catalog has no valid row');
       }
-      yield rows.map((row, index) => toCatalogEntry(row, row.market_cap_rank ?? offset + index + 1));
+      yield rows.map((row, index) =>
+        toCatalogEntry(row, row.market_cap_rank ?? offset + index + 1),
+      );
     }
   }
 

@@ -72,7 +72,10 @@ export class ExchangeStreamService implements OnModuleInit {
       mapping = await this.pairs.matchPairs(latestBySymbol);
       // Only changed pairs are sent, so every price seen on this connection is still current.
       const eventTime = max(tickers.map((ticker) => ticker.eventTime));
-      const confirmedTickers = [...latestBySymbol.values()].map((ticker) => ({ ...ticker, eventTime }));
+      const confirmedTickers = [...latestBySymbol.values()].map((ticker) => ({
+        ...ticker,
+        eventTime,
+      }));
       confirmedAtMs = Date.now();
       await this.applyTickers(confirmedTickers, mapping);
       await this.health.recordSuccess(SOURCE_NAME);

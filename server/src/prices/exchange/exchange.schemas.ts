@@ -32,12 +32,10 @@ export const candlesSchema = createValidRowsSchema(
     .array(z.unknown())
     .transform((row) => ({ close: row[4], lastMillisecond: row[6] }))
     .pipe(z.object({ close: positiveDecimalSchema, lastMillisecond: epochMsSchema }))
-    .transform(
-      ({ close, lastMillisecond }): Candle => ({
-        close,
-        closesAt: addMilliseconds(lastMillisecond, 1),
-      }),
-    ),
+    .transform(({ close, lastMillisecond }): Candle => ({
+      close,
+      closesAt: addMilliseconds(lastMillisecond, 1),
+    })),
 );
 
 const tickerRowsSchema = createValidRowsSchema(
@@ -50,9 +48,14 @@ const tickerRowsSchema = createValidRowsSchema(
       h: positiveDecimalSchema,
       l: positiveDecimalSchema,
     })
-    .transform(
-      ({ E, s, c, o, h, l }): Ticker => ({ symbol: s, eventTime: E, last: c, open: o, high: h, low: l }),
-    ),
+    .transform(({ E, s, c, o, h, l }): Ticker => ({
+      symbol: s,
+      eventTime: E,
+      last: c,
+      open: o,
+      high: h,
+      low: l,
+    })),
 );
 
 /** A `!miniTicker@arr` frame. A combined stream wraps it in `{ stream, data }`. */

@@ -105,7 +105,11 @@ export class BackfillService implements OnModuleInit {
     { since, spacingMinutes, candleInterval }: BackfillStep,
     signal: AbortSignal,
   ): Promise<TimedPrice[]> {
-    const query = { symbol, interval: candleInterval, opensFrom: subMinutes(since, spacingMinutes) };
+    const query = {
+      symbol,
+      interval: candleInterval,
+      opensFrom: subMinutes(since, spacingMinutes),
+    };
     const candles = await this.exchange.listCandles(query, signal);
     const usdPerUsdt = await this.pairs.getUsdPerUsdt();
     return candles.map(({ closesAt, close }) => ({

@@ -32,14 +32,32 @@ export function getRetentionHours(coinId: string): number {
 /** Returns one step per resolution that has a point between `missingSince` and `now`, daily first. */
 export function planBackfill(coinId: string, missingSince: Date, now: Date): BackfillStep[] {
   const resolutions = [
-    { candleInterval: '1d', spacingMinutes: 24 * 60, spanHours: getRetentionHours(coinId), catalogDayCount: 365 },
-    { candleInterval: '1h', spacingMinutes: 60, spanHours: HOURLY_HISTORY_DAYS * 24, catalogDayCount: HOURLY_HISTORY_DAYS },
-    { candleInterval: '5m', spacingMinutes: 5, spanHours: FIVE_MINUTE_HISTORY_HOURS, catalogDayCount: 1 },
+    {
+      candleInterval: '1d',
+      spacingMinutes: 24 * 60,
+      spanHours: getRetentionHours(coinId),
+      catalogDayCount: 365,
+    },
+    {
+      candleInterval: '1h',
+      spacingMinutes: 60,
+      spanHours: HOURLY_HISTORY_DAYS * 24,
+      catalogDayCount: HOURLY_HISTORY_DAYS,
+    },
+    {
+      candleInterval: '5m',
+      spacingMinutes: 5,
+      spanHours: FIVE_MINUTE_HISTORY_HOURS,
+      catalogDayCount: 1,
+    },
   ] as const;
 
   return resolutions.flatMap(({ spanHours, ...resolution }) => {
     const spacingMs = resolution.spacingMinutes * millisecondsInMinute;
-    const startMs = Math.max(missingSince.getTime(), now.getTime() - spanHours * millisecondsInHour);
+    const startMs = Math.max(
+      missingSince.getTime(),
+      now.getTime() - spanHours * millisecondsInHour,
+    );
     const since = new Date(Math.ceil(startMs / spacingMs) * spacingMs);
     return since <= now ? [{ ...resolution, since }] : [];
   });
