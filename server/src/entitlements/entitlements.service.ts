@@ -1,4 +1,4 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { EventEmitter2 } from '@nestjs/event-emitter';
 import { addHours } from 'date-fns/addHours';
 import { lockUsers } from '../auth/lock-user.js';
@@ -16,6 +16,8 @@ const EXPIRY_INTERVAL_MS = 2000;
 
 @Injectable()
 export class EntitlementsService implements OnModuleInit {
+  private readonly logger = new Logger(EntitlementsService.name);
+
   constructor(
     @InjectDatabase() private readonly database: Database,
     private readonly repository: EntitlementsRepository,
@@ -61,12 +63,18 @@ export class EntitlementsService implements OnModuleInit {
     const now = new Date();
     for (const userId of await this.repository.listLapsedUserIds(now)) {
       signal.throwIfAborted();
-      await this.database.transaction(async (transaction) => {
-        await lockUsers(transaction, [userId]);
-        await this.repository.deactivateLapsedEntitlements(userId, now, transaction);
-        await this.syncPremiumFlag(userId, transaction);
-      });
+      await this.expireUserEntitlements(userId, now).catch((error: unknown) =>
+        this.logger.error({ message: 'Entitlement expiry failed', error }),
+      );
     }
+  }
+
+  private expireUserEntitlements(userId: string, now: Date): Promise<void> {
+    return this.database.transaction(async (transaction) => {
+      await lockUsers(transaction, [userId]);
+      await this.repository.deactivateLapsedEntitlements(userId, now, transaction);
+      await this.syncPremiumFlag(userId, transaction);
+    });
   }
 
   /** The caller holds the lock on the user's row. */

@@ -18,5 +18,16 @@ export async function createUser(app: TestApp, overrides: Partial<typeof users.$
     })
     .returning();
   const user = getOnlyRow(rows);
-  return { ...user, token: await app.get(SessionsService).createSession(user.id) };
+  return { ...user, ...(await createSession(app, user)) };
+}
+
+/** Signs `user` in on one more device. */
+export async function createSession(app: TestApp, user: { id: string }) {
+  return { token: await app.get(SessionsService).createSession(user.id) };
+}
+
+/** Returns the body of `GET /me`, which is an error body for an invalid session. */
+export async function getUser(app: TestApp, session: { token: string }) {
+  const response = await app.request(session).get('/me');
+  return response.body;
 }

@@ -1,4 +1,5 @@
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 import type { AppConfig } from '../../config/app-config.js';
 import { InjectConfig } from '../../config/config.module.js';
@@ -32,6 +33,11 @@ export class AppleTokensService implements OnModuleInit {
     this.jobs.registerQueuedJob({
       name: REVOCATION_JOB_NAME,
       run: (payload) => this.revokeToken(appleTokenSchema.parse(payload)),
+    });
+    this.jobs.registerRecurringJob({
+      name: 'discard-failed-revocations',
+      intervalMs: millisecondsInHour,
+      run: () => this.repository.deleteFailedJobs(REVOCATION_JOB_NAME),
     });
   }
 
