@@ -3,11 +3,11 @@ import { parseArgs } from 'node:util';
 import { parseConfig } from '../src/config/app-config.js';
 import { createApp } from '../src/create-app.js';
 import { migrateDatabase } from '../src/database/migrate-database.js';
-import { TrainedImpactPredictor } from '../src/impact/trained-impact-predictor.js';
 import { exitWithError } from '../src/logging/exit-with-error.js';
 import { FakeChains } from './chains/fake-chains.js';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './database.js';
 import { FakeIdentityProvider } from './identity/fake-identity-provider.js';
+import { ControllableImpactPredictor } from './impact/controllable-impact-predictor.js';
 import { createMarketFakes } from './market/market-fakes.js';
 import { SampleMarket } from './market/sample-market.js';
 import { FakeStore } from './store/fake-store.js';
@@ -51,12 +51,17 @@ async function startDevServer(): Promise<void> {
   await prepareDatabase(DATABASE_URL);
 
   const hasRealSource = DATA_SOURCE_VARIABLES.some((name) => process.env[name]);
-  const upstreams = [...createFakeServices(), ...(hasRealSource ? [] : createFakeDataSources())];
+  const impactPredictor = new ControllableImpactPredictor();
+  const upstreams = [
+    impactPredictor,
+    ...createFakeServices(),
+    ...(hasRealSource ? [] : createFakeDataSources()),
+  ];
   // The app's dev entry expects the fakes on the port after the API's.
   const upstreamServer = await startUpstreamServer(upstreams, { host: HOST, port: PORT + 1 });
 
   const config = parseConfig({ ...environment, ...upstreamServer.environment });
-  const app = await createApp({ config, impactPredictor: new TrainedImpactPredictor() });
+  const app = await createApp({ config, impactPredictor });
   app.enableCors({ methods: '*', exposedHeaders: ['Date', 'Retry-After'], maxAge: 600 });
   app.enableShutdownHooks();
   await app.listen(PORT, HOST);

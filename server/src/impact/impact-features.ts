@@ -1,0 +1,78 @@
+import { addHours } from 'date-fns';
+import { calculateMean, calculateVolatility } from '../indices/statistics.js';
+import { classifyEvent, type EventType } from '../stories/curation/event-type.js';
+import type { Features } from '../stories/curation/linear-model.js';
+import type { ImpactInput } from './impact-predictor.js';
+
+export const HORIZON_HOURS = 24;
+
+/** Features are centred on an ordinary day, so that a contribution is a deviation from one. */
+const TYPICAL_DAILY_VOLATILITY = 0.03;
+export const TYPICAL_WEEKEND_SHARE = 2 / 7;
+
+/** Keeps the logarithm finite when the price is constant. */
+const MIN_DAILY_VOLATILITY = 0.001;
+
+const SUNDAY = 0;
+const SATURDAY = 6;
+
+export const IMPACT_FACTORS = ['volatility', 'timing', 'sentiment', 'event', 'sources'] as const;
+
+export type ImpactFactor = (typeof IMPACT_FACTORS)[number];
+
+/** What the model and the rationale read from an `ImpactInput`. */
+export interface ImpactSignals {
+  /** Both volatilities are scaled to one day. */
+  lastDayVolatility: number;
+  lastWeekVolatility: number;
+  /** The share of the horizon that falls on a Saturday or Sunday in UTC. */
+  weekendShare: number;
+  sentimentScore: number;
+  eventType: EventType;
+  sourceCount: number;
+}
+
+export function extractSignals(input: ImpactInput): ImpactSignals {
+  return {
+    lastDayVolatility: calculateDailyVolatility(input.hourlyPrices.slice(-(HORIZON_HOURS + 1))),
+    lastWeekVolatility: calculateDailyVolatility(input.hourlyPrices),
+    weekendShare: calculateWeekendShare(input.publishedAt),
+    sentimentScore: input.sentimentScore,
+    eventType: classifyEvent(input.title),
+    sourceCount: input.sourceCount,
+  };
+}
+
+export function buildFeatures(
+  signals: ImpactSignals,
+  factors: readonly ImpactFactor[] = IMPACT_FACTORS,
+): Features {
+  const featuresByFactor: Record<ImpactFactor, Record<string, number>> = {
+    volatility: {
+      lastDayVolatility: Math.log(signals.lastDayVolatility / TYPICAL_DAILY_VOLATILITY),
+      lastWeekVolatility: Math.log(signals.lastWeekVolatility / TYPICAL_DAILY_VOLATILITY),
+    },
+    timing: { weekendShare: signals.weekendShare - TYPICAL_WEEKEND_SHARE },
+    sentiment: {
+      sentimentScore: signals.sentimentScore,
+      sentimentStrength: Math.abs(signals.sentimentScore),
+    },
+    event: signals.eventType === 'other' ? {} : { [`event:${signals.eventType}`]: 1 },
+    sources: { sourceCount: Math.log(signals.sourceCount) },
+  };
+  return new Map(factors.flatMap((factor) => Object.entries(featuresByFactor[factor])));
+}
+
+function calculateDailyVolatility(hourlyPrices: number[]): number {
+  const dailyVolatility = calculateVolatility(hourlyPrices) * Math.sqrt(HORIZON_HOURS);
+  return Math.max(dailyVolatility, MIN_DAILY_VOLATILITY);
+}
+
+function calculateWeekendShare(publishedAt: Date): number {
+  const weekdays = Array.from({ length: HORIZON_HOURS }, (_, hourOffset) =>
+    addHours(publishedAt, hourOffset).getUTCDay(),
+  );
+  return calculateMean(
+    weekdays.map((weekday) => Number(weekday === SATURDAY || weekday === SUNDAY)),
+  );
+}

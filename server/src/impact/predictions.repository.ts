@@ -1,0 +1,86 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, gt, max, type SQL, sql } from 'drizzle-orm';
+import { type Database, InjectDatabase } from '../database/database.js';
+import { selectPriceAt } from '../prices/price-at.js';
+import { type ImpactMagnitude, stories, storyCoins } from '../stories/stories.tables.js';
+import {
+  type ImpactFailureRow,
+  impactFailures,
+  impactPredictions,
+  type NewImpactPrediction,
+} from './impact.tables.js';
+import { matchStoryCoin } from './match-story-coin.js';
+
+const PRICE_TOLERANCE_MINUTES = 60;
+
+interface StoryMagnitude {
+  storyId: string;
+  magnitude: ImpactMagnitude | null;
+}
+
+@Injectable()
+export class PredictionsRepository {
+  constructor(@InjectDatabase() private readonly database: Database) {}
+
+  /** Keeps the existing prediction, if there is one. */
+  async insertPrediction(prediction: NewImpactPrediction): Promise<void> {
+    await this.database.insert(impactPredictions).values(prediction).onConflictDoNothing();
+  }
+
+  async saveFailure(failure: ImpactFailureRow): Promise<void> {
+    await this.database
+      .insert(impactFailures)
+      .values(failure)
+      .onConflictDoUpdate({
+        target: [impactFailures.storyId, impactFailures.coinId],
+        set: failure,
+      });
+  }
+
+  /** Lists the highest magnitude of each story whose `impactMagnitude` differs from it. */
+  listChangedMagnitudes(publishedAfter: Date): Promise<StoryMagnitude[]> {
+    const magnitude = max(impactPredictions.magnitude);
+    return this.database
+      .select({ storyId: stories.id, magnitude })
+      .from(stories)
+      .leftJoin(storyCoins, eq(storyCoins.storyId, stories.id))
+      .leftJoin(impactPredictions, matchStoryCoin(impactPredictions))
+      .where(gt(stories.publishedAt, publishedAfter))
+      .groupBy(stories.id)
+      .having(sql`${magnitude} IS DISTINCT FROM ${stories.impactMagnitude}`);
+  }
+
+  /** Stores each missing observed change that the price history now covers. */
+  async saveObservedChanges(publishedAfter: Date): Promise<void> {
+    const { observedChange1hPct, observedChange24hPct, publishedAt } = impactPredictions;
+    const change1hPct = selectObservedChange(1);
+    const change24hPct = selectObservedChange(24);
+    const hasNewChange = sql`(
+      (${observedChange1hPct} IS NULL AND ${change1hPct} IS NOT NULL)
+      OR (${observedChange24hPct} IS NULL AND ${change24hPct} IS NOT NULL)
+    )`;
+    await this.database
+      .update(impactPredictions)
+      .set({
+        observedChange1hPct: sql`coalesce(${observedChange1hPct}, ${change1hPct})`,
+        observedChange24hPct: sql`coalesce(${observedChange24hPct}, ${change24hPct})`,
+      })
+      .where(and(gt(publishedAt, publishedAfter), hasNewChange));
+  }
+}
+
+/** Yields null until a point at or just after the period's end shows that the history covers it. */
+function selectObservedChange(hourCount: number): SQL<string | null> {
+  const endMinutes = hourCount * 60;
+  const startPrice = selectPriceAfter(0);
+  const endPrice = selectPriceAfter(endMinutes);
+  return sql`(
+    CASE WHEN ${selectPriceAfter(endMinutes + PRICE_TOLERANCE_MINUTES)} IS NOT NULL
+    THEN trim_scale(round((${endPrice} / ${startPrice} - 1) * 100, 4)) END
+  )`;
+}
+
+function selectPriceAfter(minuteCount: number): SQL<string | null> {
+  const time = sql`${impactPredictions.publishedAt} + make_interval(mins => ${minuteCount})`;
+  return selectPriceAt(impactPredictions.coinId, time, PRICE_TOLERANCE_MINUTES);
+}
