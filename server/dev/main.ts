@@ -10,6 +10,7 @@ import { FakeIdentityProvider } from './identity/fake-identity-provider.js';
 import { ControllableImpactPredictor } from './impact/controllable-impact-predictor.js';
 import { createMarketFakes } from './market/market-fakes.js';
 import { SampleMarket } from './market/sample-market.js';
+import { FakeNewsFeeds } from './news/fake-news-feeds.js';
 import { FakeStore } from './store/fake-store.js';
 import { type FakeUpstream, startUpstreamServer } from './upstream-server.js';
 
@@ -25,7 +26,7 @@ const DATA_SOURCE_VARIABLES = [
 
 function createFakeDataSources(): FakeUpstream[] {
   const market = new SampleMarket();
-  return [...createMarketFakes(market), new FakeChains()];
+  return [new FakeNewsFeeds(), ...createMarketFakes(market), new FakeChains()];
 }
 
 function createFakeServices(): FakeUpstream[] {

@@ -23,6 +23,7 @@ const configSchema = z.object({
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
 
   NEWS_FEED_URLS: createListSchema(httpUrlSchema),
+  NEWS_POLL_INTERVAL_SECONDS: z.coerce.number().int().min(1).max(3600).default(60),
 
   COIN_CATALOG_URL: httpUrlSchema.optional(),
   COIN_CATALOG_REQUESTS_PER_MINUTE: z.coerce.number().int().min(4).default(10),

@@ -11,9 +11,9 @@ import type {
   StoryFilter,
   StoryPageQuery,
 } from './stories.schemas.js';
-import { StorySearchRepository } from './story-search.repository.js';
+import { StorySearchRepository } from './search/story-search.repository.js';
 
-const MAX_STORY_COUNT = 999;
+const MAX_STORY_COUNT = 200;
 const PREMIUM_FILTER_NAMES = ['sentiment', 'sources', 'minImpact'] as const;
 
 @Injectable()
@@ -25,15 +25,18 @@ export class StoriesService {
 
   async listStories(query: StoryPageQuery, principal: Principal | null): Promise<Page<Story>> {
     validateFilter(query, principal);
-    const matches = await this.search.findMatches({ ...query, limit: query.limit + 1 });
-    const { items, nextCursor } = toPage(matches, query.limit, (match) => match);
-    const rows = await this.repository.listStories(items.map((match) => match.id));
-    return { items: rows.map((row) => toStory(row, principal)), nextCursor };
+    const storyIds = await this.search.findStoryIds({ ...query, limit: query.limit + 1 });
+    const rows = await this.repository.listStories(storyIds);
+    const { items, nextCursor } = toPage(rows, query.limit, ({ id, publishedAt }) => ({
+      id,
+      time: publishedAt,
+    }));
+    return { items: items.map((row) => toStory(row, principal)), nextCursor };
   }
 
   async countStories(filter: StoryFilter, principal: Principal | null): Promise<StoryCount> {
     validateFilter(filter, principal);
-    const { length } = await this.search.findMatches({ ...filter, limit: MAX_STORY_COUNT + 1 });
+    const { length } = await this.search.findStoryIds({ ...filter, limit: MAX_STORY_COUNT + 1 });
     return { count: Math.min(length, MAX_STORY_COUNT), isCapped: length > MAX_STORY_COUNT };
   }
 

@@ -13,6 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { coins } from '../coins/coins.tables.js';
 import { timestamptz } from '../database/columns.js';
+import { selectEpochWeek } from './search/story-week.js';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
@@ -56,6 +57,18 @@ export const stories = pgTable(
   },
   (table) => [
     index().on(table.publishedAt, table.id),
+    // GIN indexes arrays but not scalars. Without `fastupdate` a search has no pending list to read.
+    index('stories_filter_index')
+      .using(
+        'gin',
+        sql`(ARRAY[${selectEpochWeek(table.publishedAt)}])`,
+        sql`(ARRAY[${table.sentimentLabel}])`,
+        sql`(ARRAY[${table.impactMagnitude}])`,
+        table.sourceNames,
+        table.coinIds,
+        table.searchVector,
+      )
+      .with({ fastupdate: false }),
     index().on(table.announceableAt).where(isNotNull(table.announceableAt)),
     index('stories_needs_tagging_index')
       .on(table.id)
@@ -87,7 +100,7 @@ export const publishers = pgTable('publishers', {
   name: text().notNull(),
 });
 
-/** One publisher's report of a story. Every column of `stories` derives from these rows. */
+/** One publisher's report of a story. `composeStory` derives the story from these rows. */
 export const storySources = pgTable(
   'story_sources',
   {
@@ -113,6 +126,8 @@ export const storySources = pgTable(
   ],
 );
 
+export type PublisherRow = typeof publishers.$inferSelect;
+export type NewStoryRow = typeof stories.$inferInsert;
 export type StorySourceRow = typeof storySources.$inferSelect;
 export type ImpactMagnitude = (typeof impactMagnitudeEnum.enumValues)[number];
 export type StoryRow = typeof stories.$inferSelect;

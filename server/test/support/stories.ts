@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { getOnlyRow } from '../../src/database/rows.js';
-import { buildSearchVector } from '../../src/stories/search-terms.js';
+import { buildSearchVector } from '../../src/stories/search/search-vector.js';
+import type { Story } from '../../src/stories/stories.schemas.js';
 import { stories, storyCoins, storySources } from '../../src/stories/stories.tables.js';
 import type { TestApp } from './test-app.js';
+import type { TestUser } from './users.js';
 
 export type StoryOverrides = Partial<typeof stories.$inferInsert>;
 
-/** Inserts a neutral story with one source, published now. The coins in `coinIds` must exist. */
-export async function insertStory(app: TestApp, overrides: StoryOverrides = {}) {
+function buildStory(overrides: StoryOverrides = {}) {
   const values = {
     title: 'Exchange publishes its quarterly report',
     summary: 'The report covers trading volume.',
@@ -18,12 +19,14 @@ export async function insertStory(app: TestApp, overrides: StoryOverrides = {}) 
     sentimentLabel: 'neutral' as const,
     ...overrides,
   };
-  const searchVector = buildSearchVector([values.title, values.summary]);
+  const searchVector = buildSearchVector([values.title, values.summary], values.publishedAt);
+  return { sourceNames: [values.sourceName], searchVector, ...values };
+}
+
+/** Inserts a neutral story with one source, published now. The coins in `coinIds` must exist. */
+export async function insertStory(app: TestApp, overrides: StoryOverrides = {}) {
   const story = getOnlyRow(
-    await app.database
-      .insert(stories)
-      .values({ sourceNames: [values.sourceName], searchVector, ...values })
-      .returning(),
+    await app.database.insert(stories).values(buildStory(overrides)).returning(),
   );
   const { id: storyId, title, summary, sourceName, url, publishedAt } = story;
   await app.database.insert(storySources).values({
@@ -41,4 +44,23 @@ export async function insertStory(app: TestApp, overrides: StoryOverrides = {}) 
     await app.database.insert(storyCoins).values({ storyId, coinId, publishedAt });
   }
   return story;
+}
+
+/** Inserts untagged stories without source rows, all published now. */
+export async function insertStories(app: TestApp, storyCount: number) {
+  if (storyCount > 0) {
+    await app.database
+      .insert(stories)
+      .values(Array.from({ length: storyCount }, () => buildStory()));
+  }
+}
+
+export async function listStories(app: TestApp, query = {}, user?: TestUser): Promise<Story[]> {
+  const response = await app.request(user).get('/stories').query(query).expect(200);
+  return response.body.items;
+}
+
+export async function listStoryTitles(app: TestApp, query = {}, user?: TestUser) {
+  const items = await listStories(app, query, user);
+  return items.map(({ title }) => title);
 }

@@ -20,14 +20,3 @@ export function extractSearchTerms(text: string): string[] {
     .replace(UNSPACED_SCRIPT_PATTERN, ' $& ');
   return normalizedText.match(TERM_PATTERN) ?? [];
 }
-
-/** Returns the `tsvector` literal under which a story with these `texts` is found. */
-export function buildSearchVector(texts: string[]): string {
-  return [...new Set(texts.flatMap(extractSearchTerms))].join(' ');
-}
-
-/** Returns a `tsquery` literal that needs every term, the last as a prefix. */
-export function buildSearchQuery(text: string): string {
-  const terms = extractSearchTerms(text);
-  return terms.length === 0 ? '' : `${terms.join(' & ')}:*`;
-}
