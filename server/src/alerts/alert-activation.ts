@@ -2,7 +2,7 @@ import Big from 'big.js';
 import type { AlertCondition } from './alerts.schemas.js';
 import type { AlertRow } from './alerts.tables.js';
 
-type Activation = Pick<AlertRow, 'state' | 'wasAbove' | 'armedAt'>;
+export type Activation = Pick<AlertRow, 'state' | 'wasAbove' | 'armedAt'>;
 
 /**
  * Returns the columns that make an alert active from now on. A `crosses` alert starts on the side

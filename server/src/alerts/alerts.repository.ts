@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../database/database.js';
 import { getOnlyRow } from '../database/rows.js';
+import type { Activation } from './alert-activation.js';
 import { type AlertRow, alerts } from './alerts.tables.js';
 
 @Injectable()
@@ -15,6 +16,12 @@ export class AlertsRepository {
       .from(alerts)
       .where(eq(alerts.userId, userId))
       .orderBy(alerts.createdAt, alerts.id);
+  }
+
+  /** Like `listAlerts`, but no evaluation changes the alerts until `transaction` ends. */
+  async lockAlerts(userId: string, transaction: Database): Promise<AlertRow[]> {
+    await transaction.select({ id: alerts.id }).from(alerts).where(eq(alerts.userId, userId)).for('no key update');
+    return this.listAlerts(userId, transaction);
   }
 
   async insertAlert(alert: typeof alerts.$inferInsert, transaction: Database): Promise<AlertRow> {
@@ -36,6 +43,16 @@ export class AlertsRepository {
       .update(alerts)
       .set({ state: 'disabled_downgrade' })
       .where(inArray(alerts.id, ids));
+  }
+
+  async activateAlerts(activations: (Activation & { id: string })[], transaction: Database): Promise<void> {
+    await transaction.execute(sql`
+      UPDATE alerts
+      SET state = activation.state, was_above = "wasAbove", armed_at = "armedAt"
+      FROM json_to_recordset(${JSON.stringify(activations)})
+        AS activation(id uuid, state alert_state, "wasAbove" boolean, "armedAt" timestamptz)
+      WHERE alerts.id = activation.id
+    `);
   }
 
   async deleteAlert(id: string, transaction: Database): Promise<void> {

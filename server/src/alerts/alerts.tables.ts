@@ -6,8 +6,8 @@ import {
   numeric,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
-  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from '../auth/auth.tables.js';
@@ -109,11 +109,12 @@ export const evaluatedReadings = pgTable(
   'evaluated_readings',
   {
     type: alertTypeEnum().notNull(),
-    coinId: text(),
+    /** Empty for the Fear & Greed Index. */
+    coinId: text().notNull(),
     value: numeric().notNull(),
     changedAt: timestamptz().notNull(),
   },
-  (table) => [unique('evaluated_readings_unique').on(table.type, table.coinId).nullsNotDistinct()],
+  (table) => [primaryKey({ columns: [table.type, table.coinId] })],
 );
 
 export type AlertRow = typeof alerts.$inferSelect;

@@ -1,5 +1,4 @@
 import {
-  bigint,
   index,
   integer,
   pgEnum,
@@ -28,7 +27,7 @@ export const pushTokens = pgTable('push_tokens', {
 export const pushOutbox = pgTable(
   'push_outbox',
   {
-    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    id: uuid().primaryKey().defaultRandom(),
     sessionId: uuid()
       .notNull()
       .references(() => sessions.id, { onDelete: 'cascade' }),

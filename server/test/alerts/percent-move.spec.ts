@@ -1,0 +1,79 @@
+import { sub, type Duration } from 'date-fns';
+import { describe, expect, it } from 'vitest';
+import { pricePoints } from '../../src/prices/prices.tables.js';
+import { advanceClock, setUpAlerts } from '../support/alerts.js';
+
+const fixture = setUpAlerts();
+
+async function insertPastPrice(age: Duration, priceUsd = '3000') {
+  await fixture.app.database.insert(pricePoints).values({ coinId: 'ethereum', ts: sub(new Date(), age), priceUsd });
+}
+
+function createMoveAlert(overrides = {}) {
+  return fixture.createAlert({ type: 'pct_move', threshold: '5', windowHours: 4, ...overrides });
+}
+
+describe('a pct_move alert of 5% from 3,000', () => {
+  it.each([
+    ['above', '3150', []],
+    ['above', '3150.01', ['up']],
+    ['above', '2700', []],
+    ['below', '2850', []],
+    ['below', '2849.99', ['down']],
+    ['below', '3300', []],
+    ['crosses', '3300', ['up']],
+    ['crosses', '2700', ['down']],
+    ['crosses', '3100', []],
+  ])('with %s at %s fires %j', async (operator, price, directions) => {
+    await insertPastPrice({ hours: 4 });
+    await createMoveAlert({ operator });
+
+    await fixture.emitPrices(price);
+
+    expect(await fixture.listDirections()).toEqual(directions);
+  });
+
+  it.each([
+    [4, { hours: 3 }, 0],
+    [4, { hours: 4, minutes: 5 }, 1],
+    [4, { hours: 4, minutes: 30 }, 0],
+    [168, { hours: 168, minutes: 59 }, 1],
+    [168, { hours: 170 }, 0],
+  ])('over %i h, with history only from %j ago, has %i events', async (windowHours, age, eventCount) => {
+    await insertPastPrice(age);
+    await createMoveAlert({ windowHours });
+
+    await fixture.emitPrices('3300');
+
+    expect(await fixture.listEvents()).toHaveLength(eventCount);
+  });
+
+  it('measures each window of one coin separately', async () => {
+    await insertPastPrice({ hours: 1 }, '3290');
+    await insertPastPrice({ hours: 24 });
+    await createMoveAlert({ windowHours: 1 });
+    await createMoveAlert({ windowHours: 24 });
+
+    await fixture.emitPrices('3300');
+
+    expect(await fixture.listEvents()).toMatchObject([{ windowHours: 24, valueAtFire: '10' }]);
+  });
+
+  it('repeats only after its cooldown', async () => {
+    await insertPastPrice({ hours: 4 });
+    await insertPastPrice({ hours: 3 });
+    await createMoveAlert({ repeat: 'recurring' });
+    await fixture.emitPrices('3300', '3450');
+    advanceClock({ hours: 1 });
+
+    await fixture.emitPrices('3600');
+
+    expect(await fixture.listEvents()).toMatchObject([{ valueAtFire: '20' }, { valueAtFire: '10' }]);
+  });
+
+  it('reports the signed move as its current value', async () => {
+    await insertPastPrice({ hours: 4 }, '3125');
+
+    expect(await createMoveAlert()).toMatchObject({ currentValue: '-4' });
+  });
+});

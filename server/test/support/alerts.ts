@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter2 } from '@nestjs/event-emitter';
+import { add, type Duration } from 'date-fns';
+import { eq } from 'drizzle-orm';
+import { beforeEach, vi } from 'vitest';
+import { FakePushGateway } from '../../dev/push/fake-push-gateway.js';
+import type { Alert, AlertEvent } from '../../src/alerts/alerts.schemas.js';
+import { coins } from '../../src/coins/coins.tables.js';
+import { PRICES_UPDATED } from '../../src/prices/prices.events.js';
+import { BITCOIN, ETHEREUM, insertCoins } from './coins.js';
+import { setUpTestApp, type TestApp } from './test-app.js';
+import { createUser, type TestUser } from './users.js';
+
+export function buildPriceAlert(overrides = {}) {
+  return { type: 'price_level', coinId: 'ethereum', operator: 'above', threshold: '3000', repeat: 'once', ...overrides };
+}
+
+/** Registers a push token for the user's session and returns it. */
+export async function registerPushToken(app: TestApp, user: { token: string }, overrides = {}) {
+  const input = { token: randomUUID(), platform: 'ios', ...overrides };
+  await app.request(user).put('/me/push-token').send(input).expect(204);
+  return input.token;
+}
+
+/** Drives alerts and pushes as one user, who is premium and has a push token unless replaced. */
+class AlertsFixture {
+  readonly gateway = new FakePushGateway();
+  readonly app = setUpTestApp({ upstreams: [this.gateway] });
+  user!: TestUser;
+  pushToken!: string;
+
+  async signInNewUser(overrides = {}) {
+    this.user = await createUser(this.app, { isPremium: true, ...overrides });
+    this.pushToken = await registerPushToken(this.app, this.user);
+  }
+
+  request() {
+    return this.app.request(this.user);
+  }
+
+  /** Fields that the alert's type does not take are ignored by the server. */
+  postAlert(overrides = {}) {
+    return this.request().post('/alerts').send(buildPriceAlert(overrides));
+  }
+
+  async createAlert(overrides = {}): Promise<Alert> {
+    const response = await this.postAlert(overrides).expect(201);
+    return response.body;
+  }
+
+  /** Creates the alerts one second apart, oldest first. */
+  async createAlerts(count: number, overrides = {}) {
+    const alerts = [];
+    while (alerts.length < count) {
+      advanceClock({ seconds: 1 });
+      alerts.push(await this.createAlert(overrides));
+    }
+    return alerts;
+  }
+
+  putAlert(id: string, overrides = {}) {
+    return this.request().put(`/alerts/${id}`).send(buildPriceAlert(overrides));
+  }
+
+  patchState(id: string, state: string) {
+    return this.request().patch(`/alerts/${id}`).send({ state });
+  }
+
+  async listAlerts(): Promise<Alert[]> {
+    const response = await this.request().get('/alerts');
+    return response.body.items;
+  }
+
+  async listEvents(): Promise<AlertEvent[]> {
+    const response = await this.request().get('/alert-events').query({ limit: 100 });
+    return response.body.items;
+  }
+
+  /** Stores an Ethereum price one second later, without evaluating it. */
+  async storePrice(priceUsd: string) {
+    advanceClock({ seconds: 1 });
+    await this.app.database.update(coins).set({ priceUsd, updatedAt: new Date() }).where(eq(coins.id, 'ethereum'));
+  }
+
+  /** Stores and evaluates each Ethereum price in turn. */
+  async emitPrices(...prices: string[]) {
+    for (const price of prices) {
+      await this.storePrice(price);
+      await this.emitEvent(PRICES_UPDATED, { coinIds: ['ethereum'] });
+    }
+  }
+
+  async emitEvent(name: string, payload?: object) {
+    await this.app.get(EventEmitter2).emitAsync(name, payload);
+  }
+
+  runSweep() {
+    return this.app.runJob('sweep-alerts');
+  }
+
+  /** Delivers what is due, and returns all that the user's device has received. */
+  async deliverPushes() {
+    await this.app.runJob('deliver-pushes-alerts');
+    await this.app.runJob('deliver-pushes-stories');
+    return this.gateway.listPushes(this.pushToken);
+  }
+}
+
+/** Each test starts at 2026-03-10T12:00:00Z, with Bitcoin at 60,000 and Ethereum at 3,000. */
+export function setUpAlerts() {
+  const fixture = new AlertsFixture();
+  beforeEach(async () => {
+    vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-03-10T12:00:00Z') });
+    fixture.gateway.reset();
+    await insertCoins(fixture.app, BITCOIN, ETHEREUM);
+    await fixture.signInNewUser();
+  });
+  return fixture;
+}
+
+export function advanceClock(duration: Duration) {
+  vi.setSystemTime(add(new Date(), duration));
+}
