@@ -11,6 +11,7 @@ import { ControllableImpactPredictor } from './impact/controllable-impact-predic
 import { createMarketFakes } from './market/market-fakes.js';
 import { SampleMarket } from './market/sample-market.js';
 import { FakeNewsFeeds } from './news/fake-news-feeds.js';
+import { FakePushGateway } from './push/fake-push-gateway.js';
 import { FakeStore } from './store/fake-store.js';
 import { type FakeUpstream, startUpstreamServer } from './upstream-server.js';
 
@@ -30,7 +31,7 @@ function createFakeDataSources(): FakeUpstream[] {
 }
 
 function createFakeServices(): FakeUpstream[] {
-  return [new FakeIdentityProvider(), new FakeStore()];
+  return [new FakeIdentityProvider(), new FakeStore(), new FakePushGateway()];
 }
 
 async function prepareDatabase(databaseUrl: string): Promise<void> {

@@ -50,10 +50,10 @@ CREATE TABLE "alerts" (
 --> statement-breakpoint
 CREATE TABLE "evaluated_readings" (
 	"type" "alert_type" NOT NULL,
-	"coin_id" text,
+	"coin_id" text NOT NULL,
 	"value" numeric NOT NULL,
 	"changed_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "evaluated_readings_unique" UNIQUE NULLS NOT DISTINCT("type","coin_id")
+	CONSTRAINT "evaluated_readings_type_coin_id_pk" PRIMARY KEY("type","coin_id")
 );
 --> statement-breakpoint
 CREATE TABLE "apple_tokens" (
@@ -188,7 +188,7 @@ CREATE TABLE "announced_stories" (
 );
 --> statement-breakpoint
 CREATE TABLE "push_outbox" (
-	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "push_outbox_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"session_id" uuid NOT NULL,
 	"channel" "push_channel" NOT NULL,
 	"title" text NOT NULL,

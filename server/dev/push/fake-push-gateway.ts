@@ -9,7 +9,12 @@ const textSchema = z.object({ title: z.string(), message: z.string() });
 const targetSchema = z.object({ notif_id: z.string(), tokens: z.tuple([z.string()]) });
 
 const iosNotificationSchema = targetSchema
-  .extend({ ...textSchema.shape, platform: z.literal(1), topic: z.string(), data: z.object({ body: appDataSchema }) })
+  .extend({
+    ...textSchema.shape,
+    platform: z.literal(1),
+    topic: z.string(),
+    data: z.object({ body: appDataSchema }),
+  })
   .transform(({ notif_id, tokens: [token], title, message, data }) => ({
     id: notif_id,
     push: { token, platform: 'ios', channelId: null, title, message, path: data.body.path },
@@ -20,7 +25,10 @@ const androidNotificationSchema = targetSchema
     platform: z.literal(2),
     data: textSchema.extend({
       channelId: z.string(),
-      body: z.string().transform((text): unknown => JSON.parse(text)).pipe(appDataSchema),
+      body: z
+        .string()
+        .transform((text): unknown => JSON.parse(text))
+        .pipe(appDataSchema),
     }),
   })
   .transform(({ notif_id, tokens: [token], data: { body, ...content } }) => ({
@@ -29,7 +37,10 @@ const androidNotificationSchema = targetSchema
   }));
 
 const pushRequestSchema = z.object({
-  notifications: z.array(z.union([iosNotificationSchema, androidNotificationSchema])).min(1).max(MAX_NOTIFICATION_COUNT),
+  notifications: z
+    .array(z.union([iosNotificationSchema, androidNotificationSchema]))
+    .min(1)
+    .max(MAX_NOTIFICATION_COUNT),
 });
 
 const pushQuerySchema = z.object({ token: z.string(), after: z.coerce.number().int().default(0) });
@@ -117,7 +128,14 @@ export class FakePushGateway implements FakeUpstream {
         this.pushes.push({ sequence: this.lastSequence, ...push });
       } else {
         const { platform, message } = push;
-        logs.push({ notif_id: id, type: 'failed-push', platform, token: '********', message, error });
+        logs.push({
+          notif_id: id,
+          type: 'failed-push',
+          platform,
+          token: '********',
+          message,
+          error,
+        });
       }
     }
     return reply.send({ success: 'ok', counts: request.data.notifications.length, logs });

@@ -25,7 +25,12 @@ import { ReadingsService } from './readings/readings.service.js';
     AlertEventsRepository,
     ReadingsService,
     ReadingsRepository,
-AlertTriggersService,AlertEvaluatorService,AlertStatesRepository,ReadingAlertsRepository,OccurrenceAlertsRepository,PremiumChangeListener,
+    AlertTriggersService,
+    AlertEvaluatorService,
+    AlertStatesRepository,
+    ReadingAlertsRepository,
+    OccurrenceAlertsRepository,
+    PremiumChangeListener,
   ],
   exports: [AlertsService, AlertEventsService],
 })

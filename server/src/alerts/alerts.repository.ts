@@ -20,7 +20,11 @@ export class AlertsRepository {
 
   /** Like `listAlerts`, but no evaluation changes the alerts until `transaction` ends. */
   async lockAlerts(userId: string, transaction: Database): Promise<AlertRow[]> {
-    await transaction.select({ id: alerts.id }).from(alerts).where(eq(alerts.userId, userId)).for('no key update');
+    await transaction
+      .select({ id: alerts.id })
+      .from(alerts)
+      .where(eq(alerts.userId, userId))
+      .for('no key update');
     return this.listAlerts(userId, transaction);
   }
 
@@ -45,7 +49,10 @@ export class AlertsRepository {
       .where(inArray(alerts.id, ids));
   }
 
-  async activateAlerts(activations: (Activation & { id: string })[], transaction: Database): Promise<void> {
+  async activateAlerts(
+    activations: (Activation & { id: string })[],
+    transaction: Database,
+  ): Promise<void> {
     await transaction.execute(sql`
       UPDATE alerts
       SET state = activation.state, was_above = "wasAbove", armed_at = "armedAt"

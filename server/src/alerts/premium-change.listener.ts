@@ -19,7 +19,9 @@ export class PremiumChangeListener {
 
   @OnEvent(PREMIUM_CHANGED, { suppressErrors: false })
   handlePremiumChanged({ userId, isPremium, transaction }: PremiumChangedEvent): Promise<void> {
-    return isPremium ? this.applyRenewal(userId, transaction) : this.applyLapse(userId, transaction);
+    return isPremium
+      ? this.applyRenewal(userId, transaction)
+      : this.applyLapse(userId, transaction);
   }
 
   private async applyLapse(userId: string, transaction: Database): Promise<void> {
@@ -27,14 +29,24 @@ export class PremiumChangeListener {
     if (rows.length === 0) {
       return;
     }
-    await this.repository.disableAlerts(rows.map(({ id }) => id), transaction);
-    await this.outbox.enqueuePushes('alerts', [{ userId, ...buildLapsePush(rows.length) }], transaction);
+    await this.repository.disableAlerts(
+      rows.map(({ id }) => id),
+      transaction,
+    );
+    await this.outbox.enqueuePushes(
+      'alerts',
+      [{ userId, ...buildLapsePush(rows.length) }],
+      transaction,
+    );
   }
 
   private async applyRenewal(userId: string, transaction: Database): Promise<void> {
     const rows = selectAlertsToReactivate(await this.repository.lockAlerts(userId, transaction));
     const getInput = await this.readings.loadCurrentInputs(rows, transaction);
-    const activations = rows.map((row) => ({ id: row.id, ...buildActivation(row, getInput(row).currentValue) }));
+    const activations = rows.map((row) => ({
+      id: row.id,
+      ...buildActivation(row, getInput(row).currentValue),
+    }));
     await this.repository.activateAlerts(activations, transaction);
   }
 }

@@ -92,7 +92,9 @@ export class PushDeliveryService implements OnModuleInit, OnModuleDestroy {
       this.scheduleBatch(channel);
     }
 
-    const pushes = claimedPushes.flatMap(({ device, ...push }) => (device ? { ...push, ...device } : []));
+    const pushes = claimedPushes.flatMap(({ device, ...push }) =>
+      device ? { ...push, ...device } : [],
+    );
     if (pushes.length > 0) {
       await this.gateway.sendPushes(pushes).then(
         (failures) => this.handleResponse(pushes, failures),
@@ -106,10 +108,16 @@ export class PushDeliveryService implements OnModuleInit, OnModuleDestroy {
   }
 
   private async handleResponse(pushes: GatewayPush[], failures: PushFailure[]): Promise<void> {
-    const invalidTokens = failures.filter(({ isTokenInvalid }) => isTokenInvalid).map(({ push }) => push.token);
-    const retryablePushes = failures.filter(({ isTokenInvalid }) => !isTokenInvalid).map(({ push }) => push);
+    const invalidTokens = failures
+      .filter(({ isTokenInvalid }) => isTokenInvalid)
+      .map(({ push }) => push.token);
+    const retryablePushes = failures
+      .filter(({ isTokenInvalid }) => !isTokenInvalid)
+      .map(({ push }) => push);
 
-    await this.outbox.deletePushes(getIds(pushes.filter((push) => !retryablePushes.includes(push))));
+    await this.outbox.deletePushes(
+      getIds(pushes.filter((push) => !retryablePushes.includes(push))),
+    );
     if (failures.length > 0) {
       this.logger.warn({
         message: 'The gateway reported failed pushes',

@@ -18,7 +18,9 @@ const INVALID_TOKEN_PATTERN =
 const responseSchema = z.object({
   counts: z.number(),
   logs: z
-    .array(z.object({ type: z.string(), notif_id: z.string().optional(), error: z.string().optional() }))
+    .array(
+      z.object({ type: z.string(), notif_id: z.string().optional(), error: z.string().optional() }),
+    )
     .nullish(),
 });
 
@@ -52,7 +54,10 @@ export class PushGatewayClient {
     const { counts, logs } = await requestJson(request, responseSchema);
     if (counts < pushes.length) {
       const droppedCount = pushes.length - counts;
-      this.logger.warn({ message: 'The gateway dropped pushes for a disabled platform', droppedCount });
+      this.logger.warn({
+        message: 'The gateway dropped pushes for a disabled platform',
+        droppedCount,
+      });
     }
 
     const failureLogs = logs?.filter((log) => log.type === 'failed-push') ?? [];
@@ -63,12 +68,35 @@ export class PushGatewayClient {
   }
 
   /** The gateway masks tokens in its logs, so each notification has one token and its own id. */
-  private toNotification({ id, token, platform, channel, title, message, path }: GatewayPush): object {
-    const target = { notif_id: id, platform: PLATFORM_CODES[platform], tokens: [token], priority: 'high' };
+  private toNotification({
+    id,
+    token,
+    platform,
+    channel,
+    title,
+    message,
+    path,
+  }: GatewayPush): object {
+    const target = {
+      notif_id: id,
+      platform: PLATFORM_CODES[platform],
+      tokens: [token],
+      priority: 'high',
+    };
     // expo-notifications reads the app's data from `body`: an object on iOS, JSON text on Android.
     if (platform === 'android') {
-      return { ...target, data: { title, message, channelId: channel, body: JSON.stringify({ path }) } };
+      return {
+        ...target,
+        data: { title, message, channelId: channel, body: JSON.stringify({ path }) },
+      };
     }
-    return { ...target, topic: this.config.PUSH_IOS_TOPIC, title, message, sound: 'default', data: { body: { path } } };
+    return {
+      ...target,
+      topic: this.config.PUSH_IOS_TOPIC,
+      title,
+      message,
+      sound: 'default',
+      data: { body: { path } },
+    };
   }
 }

@@ -25,7 +25,11 @@ export class PushOutboxRepository {
   constructor(@InjectDatabase() private readonly database: Database) {}
 
   /** Inserts a row for each device of each user who has `channel` on. Returns the row count. */
-  async insertPushes(channel: PushChannel, pushes: UserPush[], transaction: Database): Promise<number> {
+  async insertPushes(
+    channel: PushChannel,
+    pushes: UserPush[],
+    transaction: Database,
+  ): Promise<number> {
     const now = new Date();
     const isChannelOn = channel === 'alerts' ? sql`users.notify_alerts` : sql`users.notify_stories`;
     // Only a deletion conflicts with KEY SHARE, so a skipped session is one that is signing out.
@@ -46,7 +50,11 @@ export class PushOutboxRepository {
   }
 
   /** Hides up to `limit` due pushes from other senders until `leaseEndsAt`, and returns them. */
-  async claimPushes(channel: PushChannel, limit: number, leaseEndsAt: Date): Promise<ClaimedPush[]> {
+  async claimPushes(
+    channel: PushChannel,
+    limit: number,
+    leaseEndsAt: Date,
+  ): Promise<ClaimedPush[]> {
     const { rows } = await this.database.execute<ClaimedPush>(sql`
       UPDATE push_outbox
       SET attempt_count = attempt_count + 1, next_attempt_at = ${leaseEndsAt}
@@ -76,10 +84,14 @@ export class PushOutboxRepository {
   }
 
   async deletePushes(ids: string[]): Promise<void> {
-    await this.database.delete(pushOutbox).where(matchUnlockedRows(pushOutbox, inArray(pushOutbox.id, ids)));
+    await this.database
+      .delete(pushOutbox)
+      .where(matchUnlockedRows(pushOutbox, inArray(pushOutbox.id, ids)));
   }
 
   async deletePushesBefore(time: Date): Promise<void> {
-    await this.database.delete(pushOutbox).where(matchUnlockedRows(pushOutbox, lt(pushOutbox.createdAt, time)));
+    await this.database
+      .delete(pushOutbox)
+      .where(matchUnlockedRows(pushOutbox, lt(pushOutbox.createdAt, time)));
   }
 }

@@ -25,7 +25,11 @@ export class PushOutboxService implements OnModuleInit {
   }
 
   /** Delivery starts when `transaction` commits. A user who has `channel` off gets nothing. */
-  async enqueuePushes(channel: PushChannel, pushes: UserPush[], transaction: Database): Promise<void> {
+  async enqueuePushes(
+    channel: PushChannel,
+    pushes: UserPush[],
+    transaction: Database,
+  ): Promise<void> {
     const rowCount = await this.repository.insertPushes(channel, pushes, transaction);
     if (rowCount > 0) {
       await this.broadcast.publish('push-outbox', transaction);

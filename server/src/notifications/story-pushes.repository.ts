@@ -31,7 +31,10 @@ export class StoryPushesRepository {
   }
 
   async markAnnounced(storyId: string): Promise<void> {
-    await this.database.insert(announcedStories).values({ storyId, createdAt: new Date() }).onConflictDoNothing();
+    await this.database
+      .insert(announcedStories)
+      .values({ storyId, createdAt: new Date() })
+      .onConflictDoNothing();
   }
 
   /**
@@ -71,7 +74,10 @@ export class StoryPushesRepository {
    * Records a push for each of `recipients` who has alert notifications on and has had no push of
    * that story. Returns each of those once.
    */
-  async claimAlertRecipients(recipients: StoryRecipient[], transaction: Database): Promise<StoryRecipient[]> {
+  async claimAlertRecipients(
+    recipients: StoryRecipient[],
+    transaction: Database,
+  ): Promise<StoryRecipient[]> {
     const { rows } = await transaction.execute<StoryRecipient>(sql`
       WITH inserted AS (
         INSERT INTO story_pushes (user_id, story_id, created_at)
@@ -90,7 +96,9 @@ export class StoryPushesRepository {
   /** Deletes the rows that no longer affect a limit or an announcement. */
   async deleteExpiredRows(): Promise<void> {
     const windowStart = subHours(new Date(), LIMIT_WINDOW_HOURS);
-    await this.database.delete(storyPushes).where(matchUnlockedRows(storyPushes, lt(storyPushes.createdAt, windowStart)));
+    await this.database
+      .delete(storyPushes)
+      .where(matchUnlockedRows(storyPushes, lt(storyPushes.createdAt, windowStart)));
     await this.database.delete(announcedStories).where(lt(announcedStories.createdAt, windowStart));
   }
 }

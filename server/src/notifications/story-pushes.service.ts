@@ -5,7 +5,11 @@ import { acquireTransactionLock } from '../database/transaction-lock.js';
 import { JobRegistry } from '../jobs/job-registry.js';
 import type { PushContent } from './notifications.tables.js';
 import { PushOutboxService } from './push-outbox.service.js';
-import { type StoryHeadline, StoryPushesRepository, type StoryRecipient } from './story-pushes.repository.js';
+import {
+  type StoryHeadline,
+  StoryPushesRepository,
+  type StoryRecipient,
+} from './story-pushes.repository.js';
 
 const FAN_OUT_BATCH_SIZE = 2000;
 

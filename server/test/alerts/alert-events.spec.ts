@@ -17,7 +17,10 @@ describe('GET /alert-events', () => {
     await fixture.emitPrices('3150', '3250', '3350');
     const firstPage = await fixture.request().get('/alert-events').query({ limit: 2 });
 
-    const response = await fixture.request().get('/alert-events').query({ cursor: firstPage.body.nextCursor });
+    const response = await fixture
+      .request()
+      .get('/alert-events')
+      .query({ cursor: firstPage.body.nextCursor });
 
     expect(response.body).toMatchObject({ items: [{ threshold: '3100' }], nextCursor: null });
   });

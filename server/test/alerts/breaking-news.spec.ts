@@ -8,7 +8,12 @@ import { insertStory } from '../support/stories.js';
 const fixture = setUpAlerts();
 
 function createNewsAlert(overrides = {}) {
-  return fixture.createAlert({ type: 'breaking_news', coinId: null, repeat: 'recurring', ...overrides });
+  return fixture.createAlert({
+    type: 'breaking_news',
+    coinId: null,
+    repeat: 'recurring',
+    ...overrides,
+  });
 }
 
 function insertBreakingStory(overrides = {}) {
@@ -78,14 +83,17 @@ describe('a breaking_news alert', () => {
     expect(await fixture.deliverPushes()).toHaveLength(1);
   });
 
-  it.each([true, false])('leaves a story subscriber one push when notifyAlerts is %s', async (notifyAlerts) => {
-    await fixture.signInNewUser({ notifyStories: true, notifyAlerts });
-    await createNewsAlert();
+  it.each([true, false])(
+    'leaves a story subscriber one push when notifyAlerts is %s',
+    async (notifyAlerts) => {
+      await fixture.signInNewUser({ notifyStories: true, notifyAlerts });
+      await createNewsAlert();
 
-    const { id } = await emitBreakingStory();
+      const { id } = await emitBreakingStory();
 
-    expect(await fixture.deliverPushes()).toMatchObject([{ path: `stories/${id}` }]);
-  });
+      expect(await fixture.deliverPushes()).toMatchObject([{ path: `stories/${id}` }]);
+    },
+  );
 });
 
 describe('story pushes', () => {
@@ -144,7 +152,10 @@ describe('story pushes', () => {
   });
 
   it('reach a subscriber beyond the first batch', async () => {
-    await fixture.signInNewUser({ id: 'ffffffff-ffff-4fff-bfff-ffffffffffff', notifyStories: true });
+    await fixture.signInNewUser({
+      id: 'ffffffff-ffff-4fff-bfff-ffffffffffff',
+      notifyStories: true,
+    });
     await fixture.app.database.execute(sql`
       INSERT INTO users (auth_provider, provider_subject, notify_stories, created_at)
       SELECT 'google', subject, true, ${new Date()} FROM generate_series(1, 2100) AS subject

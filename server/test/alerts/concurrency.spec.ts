@@ -19,7 +19,9 @@ describe('evaluation', () => {
   });
 
   it('fires a crossing exactly once after a batch fails mid-way', async () => {
-    vi.spyOn(app.get(PushOutboxService), 'enqueuePushes').mockRejectedValueOnce(new Error('Connection lost'));
+    vi.spyOn(app.get(PushOutboxService), 'enqueuePushes').mockRejectedValueOnce(
+      new Error('Connection lost'),
+    );
     await fixture.fireAlert({ operator: 'crosses' });
 
     await fixture.emitPrices('3020');
@@ -38,7 +40,9 @@ describe('evaluation', () => {
       await transaction.delete(users).where(eq(users.id, deletedUserId));
     });
 
-    expect(await app.database.select().from(alertEvents)).toMatchObject([{ userId: fixture.user.id }]);
+    expect(await app.database.select().from(alertEvents)).toMatchObject([
+      { userId: fixture.user.id },
+    ]);
   });
 
   it('does not wait for a sign-out in progress', async () => {

@@ -6,7 +6,9 @@ import { advanceClock, setUpAlerts } from '../support/alerts.js';
 const fixture = setUpAlerts();
 
 async function insertPastPrice(age: Duration, priceUsd = '3000') {
-  await fixture.app.database.insert(pricePoints).values({ coinId: 'ethereum', ts: sub(new Date(), age), priceUsd });
+  await fixture.app.database
+    .insert(pricePoints)
+    .values({ coinId: 'ethereum', ts: sub(new Date(), age), priceUsd });
 }
 
 function createMoveAlert(overrides = {}) {
@@ -39,14 +41,17 @@ describe('a pct_move alert of 5% from 3,000', () => {
     [4, { hours: 4, minutes: 30 }, 0],
     [168, { hours: 168, minutes: 59 }, 1],
     [168, { hours: 170 }, 0],
-  ])('over %i h, with history only from %j ago, has %i events', async (windowHours, age, eventCount) => {
-    await insertPastPrice(age);
-    await createMoveAlert({ windowHours });
+  ])(
+    'over %i h, with history only from %j ago, has %i events',
+    async (windowHours, age, eventCount) => {
+      await insertPastPrice(age);
+      await createMoveAlert({ windowHours });
 
-    await fixture.emitPrices('3300');
+      await fixture.emitPrices('3300');
 
-    expect(await fixture.listEvents()).toHaveLength(eventCount);
-  });
+      expect(await fixture.listEvents()).toHaveLength(eventCount);
+    },
+  );
 
   it('measures each window of one coin separately', async () => {
     await insertPastPrice({ hours: 1 }, '3290');
@@ -68,7 +73,10 @@ describe('a pct_move alert of 5% from 3,000', () => {
 
     await fixture.emitPrices('3600');
 
-    expect(await fixture.listEvents()).toMatchObject([{ valueAtFire: '20' }, { valueAtFire: '10' }]);
+    expect(await fixture.listEvents()).toMatchObject([
+      { valueAtFire: '20' },
+      { valueAtFire: '10' },
+    ]);
   });
 
   it('reports the signed move as its current value', async () => {

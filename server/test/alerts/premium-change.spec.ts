@@ -23,16 +23,25 @@ describe('a lapse', () => {
 
     await emitPremiumChange(false);
 
-    expect(await listStates()).toEqual(['disabled_downgrade', 'active', 'active', 'active', 'disabled_downgrade']);
+    expect(await listStates()).toEqual([
+      'disabled_downgrade',
+      'active',
+      'active',
+      'active',
+      'disabled_downgrade',
+    ]);
   });
 
-  it.each(['paused', 'triggered'] as const)('leaves a %s premium alert untouched', async (state) => {
-    await fixture.insertAlerts(1, { type: 'coin_sentiment', threshold: '0.5', state });
+  it.each(['paused', 'triggered'] as const)(
+    'leaves a %s premium alert untouched',
+    async (state) => {
+      await fixture.insertAlerts(1, { type: 'coin_sentiment', threshold: '0.5', state });
 
-    await emitPremiumChange(false);
+      await emitPremiumChange(false);
 
-    expect(await listStates()).toEqual([state]);
-  });
+      expect(await listStates()).toEqual([state]);
+    },
+  );
 
   it('sends one push that counts the disabled alerts', async () => {
     await fixture.insertAlerts(10);
@@ -77,7 +86,11 @@ describe('a renewal', () => {
   });
 
   it('ignores a crossing made during the lapse', async () => {
-    await fixture.insertAlerts(1, { operator: 'crosses', wasAbove: false, state: 'disabled_downgrade' });
+    await fixture.insertAlerts(1, {
+      operator: 'crosses',
+      wasAbove: false,
+      state: 'disabled_downgrade',
+    });
     await fixture.emitPrices('3010');
     await emitPremiumChange(true);
 

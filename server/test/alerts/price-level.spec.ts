@@ -19,21 +19,26 @@ describe('a price_level alert at 100', () => {
     ['crosses', '101', ['100'], ['down']],
     ['crosses', '100', ['99'], []],
     ['crosses', '101', ['102'], []],
-  ])('with %s, created at %s, on prices %j fires %j', async (operator, initialPrice, prices, directions) => {
-    await fixture.storePrice(initialPrice);
-    await fixture.createAlert({ operator, threshold: '100' });
+  ])(
+    'with %s, created at %s, on prices %j fires %j',
+    async (operator, initialPrice, prices, directions) => {
+      await fixture.storePrice(initialPrice);
+      await fixture.createAlert({ operator, threshold: '100' });
 
-    await fixture.emitPrices(...prices);
+      await fixture.emitPrices(...prices);
 
-    expect(await fixture.listDirections()).toEqual(directions);
-  });
+      expect(await fixture.listDirections()).toEqual(directions);
+    },
+  );
 });
 
 describe('a once alert', () => {
   it('becomes triggered', async () => {
     await fixture.fireAlert();
 
-    expect(await fixture.listAlerts()).toMatchObject([{ state: 'triggered', cooldownEndsAt: null }]);
+    expect(await fixture.listAlerts()).toMatchObject([
+      { state: 'triggered', cooldownEndsAt: null },
+    ]);
   });
 
   it('compares in USD whatever the display currency', async () => {

@@ -63,32 +63,46 @@ describe('a coin_sentiment alert at 0.3', () => {
 
     await emitScores('1');
 
-    expect(await fixture.listEvents()).toMatchObject([{ valueAtFire: '0.68' }, { valueAtFire: '0.5' }]);
+    expect(await fixture.listEvents()).toMatchObject([
+      { valueAtFire: '0.68' },
+      { valueAtFire: '0.5' },
+    ]);
   });
 
   it('reports a story count that is too low for a value', async () => {
     await emitScores('0.9', '0.9');
 
-    expect(await fixture.createAlert(SENTIMENT_ALERT)).toMatchObject({ currentValue: null, storyCount: 2 });
+    expect(await fixture.createAlert(SENTIMENT_ALERT)).toMatchObject({
+      currentValue: null,
+      storyCount: 2,
+    });
   });
 });
 
 describe('a recurring fear_greed alert at 25', () => {
-  const INDEX_ALERT = { type: 'fear_greed', operator: 'below', threshold: '25', repeat: 'recurring' };
+  const INDEX_ALERT = {
+    type: 'fear_greed',
+    operator: 'below',
+    threshold: '25',
+    repeat: 'recurring',
+  };
 
   it.each([
     ['below', [25], []],
     ['below', [24, 20], ['down', 'down']],
     ['above', [25, 26], ['up']],
     ['crosses', [20, 18, 40], ['down', 'up']],
-  ])('with %s, created at 30, on the readings %j fires %j', async (operator, values, directions) => {
-    await emitDailyIndices(30);
-    await fixture.createAlert({ ...INDEX_ALERT, operator });
+  ])(
+    'with %s, created at 30, on the readings %j fires %j',
+    async (operator, values, directions) => {
+      await emitDailyIndices(30);
+      await fixture.createAlert({ ...INDEX_ALERT, operator });
 
-    await emitDailyIndices(...values);
+      await emitDailyIndices(...values);
 
-    expect(await fixture.listDirections()).toEqual(directions);
-  });
+      expect(await fixture.listDirections()).toEqual(directions);
+    },
+  );
 
   it('does not repeat on the same reading after its cooldown', async () => {
     await fixture.createAlert(INDEX_ALERT);

@@ -2,12 +2,19 @@ import { subSeconds } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { WHALE_TRANSFERS_STORED } from '../../src/whales/whales.events.js';
 import { advanceClock, setUpAlerts } from '../support/alerts.js';
+import { insertCoins } from '../support/coins.js';
 import { insertWhaleTransfer } from '../support/whales.js';
 
 const fixture = setUpAlerts();
 
 function createWhaleAlert(overrides = {}) {
-  return fixture.createAlert({ type: 'whale', coinId: null, threshold: '5000000', repeat: 'recurring', ...overrides });
+  return fixture.createAlert({
+    type: 'whale',
+    coinId: null,
+    threshold: '5000000',
+    repeat: 'recurring',
+    ...overrides,
+  });
 }
 
 async function emitTransfer(overrides = {}) {
@@ -22,12 +29,27 @@ describe('a whale alert at $5M', () => {
     [null, '4999999.99', 0],
     ['bitcoin', '5000000', 1],
     ['ethereum', '9000000', 0],
-  ])('for coin %s, on a Bitcoin transfer of %s USD, has %i events', async (coinId, usdValue, eventCount) => {
-    await createWhaleAlert({ coinId });
+  ])(
+    'for coin %s, on a Bitcoin transfer of %s USD, has %i events',
+    async (coinId, usdValue, eventCount) => {
+      await createWhaleAlert({ coinId });
 
-    await emitTransfer({ usdValue });
+      await emitTransfer({ usdValue });
 
-    expect(await fixture.listEvents()).toHaveLength(eventCount);
+      expect(await fixture.listEvents()).toHaveLength(eventCount);
+    },
+  );
+
+  it('is rejected for a coin that no scanned chain carries', async () => {
+    await insertCoins(fixture.app, { id: 'solana' });
+
+    const response = await fixture.postAlert({
+      type: 'whale',
+      coinId: 'solana',
+      threshold: '5000000',
+    });
+
+    expect(response.body).toMatchObject({ statusCode: 400, field: 'coinId' });
   });
 
   it('sends a push that opens the transfer', async () => {
@@ -59,7 +81,10 @@ describe('a whale alert at $5M', () => {
 
     await emitTransfer({ usdValue: '7000000' });
 
-    expect(await fixture.listEvents()).toMatchObject([{ valueAtFire: '7000000' }, { valueAtFire: '6000000' }]);
+    expect(await fixture.listEvents()).toMatchObject([
+      { valueAtFire: '7000000' },
+      { valueAtFire: '6000000' },
+    ]);
   });
 
   it('does not fire for the same transfer after re-arming', async () => {

@@ -54,7 +54,12 @@ describe('delivery', () => {
   });
 
   it('sends an alert push ahead of waiting story pushes', async () => {
-    const storyPush = { userId: fixture.user.id, title: 'Breaking news', message: 'Halt', path: 'stories/1' };
+    const storyPush = {
+      userId: fixture.user.id,
+      title: 'Breaking news',
+      message: 'Halt',
+      path: 'stories/1',
+    };
     await app.get(PushOutboxService).enqueuePushes('stories', [storyPush], app.database);
     await fixture.fireAlert();
 
@@ -122,7 +127,9 @@ describe('a gateway outage', () => {
 
     const response = await app.request().get('/health');
 
-    expect(response.body.sources).toContainEqual(expect.objectContaining({ name: 'push-gateway', status: 'failing' }));
+    expect(response.body.sources).toContainEqual(
+      expect.objectContaining({ name: 'push-gateway', status: 'failing' }),
+    );
   });
 });
 

@@ -42,7 +42,9 @@ describe('PUT /me/push-token', () => {
   it('stores a token once under concurrent registrations', async () => {
     const callers = [fixture.user, await createUser(app), await createUser(app)];
 
-    await Promise.all(callers.map((caller) => registerPushToken(app, caller, { token: fixture.pushToken })));
+    await Promise.all(
+      callers.map((caller) => registerPushToken(app, caller, { token: fixture.pushToken })),
+    );
 
     expect(await app.database.$count(pushTokens)).toBe(1);
   });

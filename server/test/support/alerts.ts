@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, vi } from 'vitest';
 import { FakePushGateway } from '../../dev/push/fake-push-gateway.js';
 import type { Alert, AlertEvent } from '../../src/alerts/alerts.schemas.js';
+import { alerts } from '../../src/alerts/alerts.tables.js';
 import { coins } from '../../src/coins/coins.tables.js';
 import { PRICES_UPDATED } from '../../src/prices/prices.events.js';
 import { BITCOIN, ETHEREUM, insertCoins } from './coins.js';
@@ -12,7 +13,14 @@ import { setUpTestApp, type TestApp } from './test-app.js';
 import { createUser, type TestUser } from './users.js';
 
 export function buildPriceAlert(overrides = {}) {
-  return { type: 'price_level', coinId: 'ethereum', operator: 'above', threshold: '3000', repeat: 'once', ...overrides };
+  return {
+    type: 'price_level',
+    coinId: 'ethereum',
+    operator: 'above',
+    threshold: '3000',
+    repeat: 'once',
+    ...overrides,
+  } as const;
 }
 
 /** Registers a push token for the user's session and returns it. */
@@ -50,12 +58,29 @@ class AlertsFixture {
 
   /** Creates the alerts one second apart, oldest first. */
   async createAlerts(count: number, overrides = {}) {
-    const alerts = [];
-    while (alerts.length < count) {
+    for (let index = 0; index < count; index += 1) {
       advanceClock({ seconds: 1 });
-      alerts.push(await this.createAlert(overrides));
+      await this.createAlert(overrides);
     }
-    return alerts;
+  }
+
+  /** Inserts copies of the default price alert, bypassing the API and its limits. */
+  async insertAlerts(count: number, overrides: Partial<typeof alerts.$inferInsert> = {}) {
+    const row = {
+      ...buildPriceAlert(),
+      userId: this.user.id,
+      armedAt: new Date(),
+      createdAt: new Date(),
+      ...overrides,
+    };
+    await this.app.database.insert(alerts).values(Array.from({ length: count }, () => row));
+  }
+
+  /** Creates a price alert at 3,000 and moves Ethereum to 3,010. */
+  async fireAlert(overrides = {}) {
+    const alert = await this.createAlert(overrides);
+    await this.emitPrices('3010');
+    return alert;
   }
 
   putAlert(id: string, overrides = {}) {
@@ -76,10 +101,19 @@ class AlertsFixture {
     return response.body.items;
   }
 
+  /** Returns the direction of each event, oldest first. */
+  async listDirections() {
+    const events = await this.listEvents();
+    return events.map(({ direction }) => direction).toReversed();
+  }
+
   /** Stores an Ethereum price one second later, without evaluating it. */
   async storePrice(priceUsd: string) {
     advanceClock({ seconds: 1 });
-    await this.app.database.update(coins).set({ priceUsd, updatedAt: new Date() }).where(eq(coins.id, 'ethereum'));
+    await this.app.database
+      .update(coins)
+      .set({ priceUsd, updatedAt: new Date() })
+      .where(eq(coins.id, 'ethereum'));
   }
 
   /** Stores and evaluates each Ethereum price in turn. */

@@ -9,7 +9,12 @@ import type { ReadingType, Series } from '../readings/reading.js';
 import { ReadingsService } from '../readings/readings.service.js';
 import { AlertStatesRepository } from './alert-states.repository.js';
 import { FIRING_BATCH_SIZE } from './armed-alerts.query.js';
-import { buildEventPush, buildNewsEvent, buildReadingEvent, buildWhaleEvent } from './build-events.js';
+import {
+  buildEventPush,
+  buildNewsEvent,
+  buildReadingEvent,
+  buildWhaleEvent,
+} from './build-events.js';
 import { OccurrenceAlertsRepository } from './occurrence-alerts.repository.js';
 import { ReadingAlertsRepository } from './reading-alerts.repository.js';
 
@@ -43,11 +48,17 @@ export class AlertEvaluatorService {
   async evaluateAlerts(type: AlertType, coinIds?: string[]): Promise<void> {
     let result: BatchResult;
     do {
-      result = await this.database.transaction((transaction) => this.fireBatch(type, coinIds, transaction));
+      result = await this.database.transaction((transaction) =>
+        this.fireBatch(type, coinIds, transaction),
+      );
     } while (result.mayHaveMore);
   }
 
-  private async fireBatch(type: AlertType, coinIds: string[] | undefined, transaction: Database): Promise<BatchResult> {
+  private async fireBatch(
+    type: AlertType,
+    coinIds: string[] | undefined,
+    transaction: Database,
+  ): Promise<BatchResult> {
     // `crosses` needs readings in order, so only one process evaluates a type at a time.
     await acquireTransactionLock(transaction, `alerts:${type}`);
     await this.states.preferIndexScans(transaction);
@@ -59,11 +70,19 @@ export class AlertEvaluatorService {
       case 'breaking_news':
         return this.fireNewsAlerts(batch);
       default:
-        return this.fireReadingAlerts(type, await this.listSeries(type, coinIds, transaction), batch);
+        return this.fireReadingAlerts(
+          type,
+          await this.listSeries(type, coinIds, transaction),
+          batch,
+        );
     }
   }
 
-  private async listSeries(type: ReadingType, coinIds: string[] | undefined, transaction: Database): Promise<Series[]> {
+  private async listSeries(
+    type: ReadingType,
+    coinIds: string[] | undefined,
+    transaction: Database,
+  ): Promise<Series[]> {
     const ids = coinIds ?? (await this.readingAlerts.listCoinIds(transaction));
     if (type === 'pct_move') {
       return this.readingAlerts.listArmedWindows(ids, transaction);
@@ -71,7 +90,11 @@ export class AlertEvaluatorService {
     return ids.map((coinId) => ({ coinId, windowHours: null }));
   }
 
-  private async fireReadingAlerts(type: ReadingType, series: Series[], batch: Batch): Promise<BatchResult> {
+  private async fireReadingAlerts(
+    type: ReadingType,
+    series: Series[],
+    batch: Batch,
+  ): Promise<BatchResult> {
     const { now, transaction } = batch;
     const readings = await this.readings.listReadings(type, series, now, transaction);
     if (type !== 'pct_move') {
@@ -79,13 +102,19 @@ export class AlertEvaluatorService {
       await this.readingAlerts.saveEvaluatedReadings(type, readings, now, transaction);
     }
     const dueAlerts = await this.readingAlerts.lockDueAlerts(type, readings, now, transaction);
-    await this.recordAndPushEvents(dueAlerts.map((alert) => buildReadingEvent(alert, now)), batch);
+    await this.recordAndPushEvents(
+      dueAlerts.map((alert) => buildReadingEvent(alert, now)),
+      batch,
+    );
     return { mayHaveMore: dueAlerts.length === FIRING_BATCH_SIZE };
   }
 
   private async fireWhaleAlerts(batch: Batch): Promise<BatchResult> {
     const dueAlerts = await this.occurrenceAlerts.lockDueWhaleAlerts(batch.now, batch.transaction);
-    await this.recordAndPushEvents(dueAlerts.map((alert) => buildWhaleEvent(alert, batch.now)), batch);
+    await this.recordAndPushEvents(
+      dueAlerts.map((alert) => buildWhaleEvent(alert, batch.now)),
+      batch,
+    );
     return { mayHaveMore: dueAlerts.length > 0 };
   }
 
@@ -94,7 +123,10 @@ export class AlertEvaluatorService {
     if (dueAlerts.length === 0) {
       return { mayHaveMore: false };
     }
-    await this.recordEvents(dueAlerts.map((alert) => buildNewsEvent(alert, batch.now)), batch);
+    await this.recordEvents(
+      dueAlerts.map((alert) => buildNewsEvent(alert, batch.now)),
+      batch,
+    );
     await this.storyPushes.enqueueAlertPushes(dueAlerts, batch.transaction);
     return { mayHaveMore: true };
   }

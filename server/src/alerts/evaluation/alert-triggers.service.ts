@@ -23,12 +23,19 @@ export class AlertTriggersService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.registerRecurringJob({ name: 'sweep-alerts', intervalMs: SWEEP_INTERVAL_MS, run: () => this.sweepAlerts() });
+    this.jobs.registerRecurringJob({
+      name: 'sweep-alerts',
+      intervalMs: SWEEP_INTERVAL_MS,
+      run: () => this.sweepAlerts(),
+    });
   }
 
   @OnEvent(PRICES_UPDATED)
   async handlePricesUpdated({ coinIds }: PricesUpdatedEvent): Promise<void> {
-    await Promise.all([this.evaluateAlerts('price_level', coinIds), this.evaluateAlerts('pct_move', coinIds)]);
+    await Promise.all([
+      this.evaluateAlerts('price_level', coinIds),
+      this.evaluateAlerts('pct_move', coinIds),
+    ]);
   }
 
   /** Alerts go before the fan-out, so that their pushes use the alert queue and channel. */

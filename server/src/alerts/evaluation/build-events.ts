@@ -15,7 +15,10 @@ export function buildReadingEvent(dueAlert: DueReadingAlert, firedAt: Date): Ale
   return { ...buildEvent(alert, message, firedAt), direction, valueAtFire: value };
 }
 
-export function buildWhaleEvent({ transfer, ...alert }: DueWhaleAlert, firedAt: Date): AlertEventRow {
+export function buildWhaleEvent(
+  { transfer, ...alert }: DueWhaleAlert,
+  firedAt: Date,
+): AlertEventRow {
   const event = buildEvent(alert, describeTransfer(transfer), firedAt);
   return { ...event, valueAtFire: transfer.usdValue, whaleTransferId: transfer.id };
 }

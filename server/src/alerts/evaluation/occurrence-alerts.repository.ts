@@ -2,7 +2,10 @@ import { Injectable } from '@nestjs/common';
 import { subHours } from 'date-fns';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
-import { MAX_ANNOUNCEMENT_DELAY_HOURS, type StoryHeadline } from '../../notifications/story-pushes.repository.js';
+import {
+  MAX_ANNOUNCEMENT_DELAY_HOURS,
+  type StoryHeadline,
+} from '../../notifications/story-pushes.repository.js';
 import type { WhaleTransferRow } from '../../whales/whales.tables.js';
 import { type DueAlert, FIRING_BATCH_SIZE, lockArmedAlerts } from './armed-alerts.query.js';
 
@@ -13,7 +16,10 @@ const BLOCK_TIME_TOLERANCE_SECONDS = 60;
 
 const HAS_NO_OPERATOR = sql`window_hours IS NULL AND operator IS NULL AND was_above IS NULL`;
 
-export type TransferSummary = Pick<WhaleTransferRow, 'id' | 'asset' | 'amount' | 'usdValue' | 'fromLabel' | 'toLabel'>;
+export type TransferSummary = Pick<
+  WhaleTransferRow,
+  'id' | 'asset' | 'amount' | 'usdValue' | 'fromLabel' | 'toLabel'
+>;
 export type DueWhaleAlert = DueAlert & { transfer: TransferSummary };
 export type DueNewsAlert = DueAlert & { story: StoryHeadline };
 
@@ -25,7 +31,10 @@ export class OccurrenceAlertsRepository {
     const isLargeEnough = sql`${HAS_NO_OPERATOR} AND threshold <= transfer.usd_value`;
     const dueAlerts = lockArmedAlerts(
       'whale',
-      [sql`coin_id = transfer.coin_id AND ${isLargeEnough}`, sql`coin_id IS NULL AND ${isLargeEnough}`],
+      [
+        sql`coin_id = transfer.coin_id AND ${isLargeEnough}`,
+        sql`coin_id IS NULL AND ${isLargeEnough}`,
+      ],
       sql`${wasArmedAt(sql`transfer.detected_at`)}
         AND armed_at < transfer.ts + make_interval(secs => ${BLOCK_TIME_TOLERANCE_SECONDS})`,
     );

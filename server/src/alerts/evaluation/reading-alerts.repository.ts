@@ -3,7 +3,12 @@ import { type SQL, sql } from 'drizzle-orm';
 import { coins } from '../../coins/coins.tables.js';
 import type { Database } from '../../database/database.js';
 import type { Reading, ReadingType, Series } from '../readings/reading.js';
-import { type DueAlert, FIRING_BATCH_SIZE, IS_ARMED, lockArmedAlerts } from './armed-alerts.query.js';
+import {
+  type DueAlert,
+  FIRING_BATCH_SIZE,
+  IS_ARMED,
+  lockArmedAlerts,
+} from './armed-alerts.query.js';
 
 export type DueReadingAlert = DueAlert & { type: ReadingType; threshold: string; value: string };
 
@@ -49,7 +54,12 @@ export class ReadingAlertsRepository {
   }
 
   /** `now` must precede the read of `readings`, so that an alert armed on a newer one is skipped. */
-  async lockDueAlerts(type: ReadingType, readings: Reading[], now: Date, transaction: Database): Promise<DueReadingAlert[]> {
+  async lockDueAlerts(
+    type: ReadingType,
+    readings: Reading[],
+    now: Date,
+    transaction: Database,
+  ): Promise<DueReadingAlert[]> {
     const thresholdRanges = type === 'pct_move' ? MOVE_RANGES : LEVEL_RANGES;
     const ranges = thresholdRanges.map((range) => sql`${matchSeries(type)} AND ${range}`);
     const isNewReading = sql`(last_fired_at IS NULL OR last_fired_at < reading."observedAt")`;
@@ -63,7 +73,12 @@ export class ReadingAlertsRepository {
   }
 
   /** Gives a side to the `crosses` alerts that were armed while their input had no reading. */
-  async initializeSides(type: ReadingType, readings: Reading[], now: Date, transaction: Database): Promise<void> {
+  async initializeSides(
+    type: ReadingType,
+    readings: Reading[],
+    now: Date,
+    transaction: Database,
+  ): Promise<void> {
     const range = sql`${matchSeries(type)} AND operator = 'crosses' AND was_above IS NULL`;
     await transaction.execute(sql`
       UPDATE alerts AS target SET was_above = reading.value > target.threshold
@@ -73,7 +88,12 @@ export class ReadingAlertsRepository {
     `);
   }
 
-  async saveEvaluatedReadings(type: ReadingType, readings: Reading[], now: Date, transaction: Database): Promise<void> {
+  async saveEvaluatedReadings(
+    type: ReadingType,
+    readings: Reading[],
+    now: Date,
+    transaction: Database,
+  ): Promise<void> {
     await transaction.execute(sql`
       INSERT INTO evaluated_readings (type, coin_id, value, changed_at)
       SELECT ${type}, coalesce("coinId", ''), value, ${now} FROM ${toReadingTable(readings)}

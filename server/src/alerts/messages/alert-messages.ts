@@ -3,7 +3,13 @@ import type { PushContent } from '../../notifications/notifications.tables.js';
 import type { AlertEventRow, AlertType } from '../alerts.tables.js';
 import type { TransferSummary } from '../evaluation/occurrence-alerts.repository.js';
 import type { ReadingType } from '../readings/reading.js';
-import { formatCompactUsd, formatDecimal, formatUsd, preserveSide, roundPrice } from './number-format.js';
+import {
+  formatCompactUsd,
+  formatDecimal,
+  formatUsd,
+  preserveSide,
+  roundPrice,
+} from './number-format.js';
 
 const PUSH_TITLES: Record<AlertType, string> = {
   price_level: 'Price alert',
@@ -65,12 +71,22 @@ function describePriceLevel(reading: FiredReading): string {
   const threshold = new Big(reading.threshold);
   const price = new Big(reading.value);
   const priceText = formatUsd(preserveSide(price, roundPrice(price), threshold));
-  return describeCrossing(`${reading.coinSymbol}`, reading.direction, formatUsd(threshold), priceText);
+  return describeCrossing(
+    `${reading.coinSymbol}`,
+    reading.direction,
+    formatUsd(threshold),
+    priceText,
+  );
 }
 
 function describeScore(subject: string, { direction, threshold, value }: FiredReading): string {
   const thresholdText = formatDecimal(new Big(threshold));
-  return describeCrossing(subject, direction, thresholdText, formatBeside(new Big(value), threshold));
+  return describeCrossing(
+    subject,
+    direction,
+    thresholdText,
+    formatBeside(new Big(value), threshold),
+  );
 }
 
 function describePercentMove(reading: FiredReading): string {
@@ -81,7 +97,12 @@ function describePercentMove(reading: FiredReading): string {
   return `${coinSymbol} ${verb} ${percent}% in ${window}, past your ${formatDecimal(new Big(threshold))}% alert`;
 }
 
-function describeCrossing(subject: string, direction: 'up' | 'down', thresholdText: string, valueText: string): string {
+function describeCrossing(
+  subject: string,
+  direction: 'up' | 'down',
+  thresholdText: string,
+  valueText: string,
+): string {
   // A falling value crosses when it reaches the threshold.
   if (valueText === thresholdText) {
     return `${subject} fell to ${thresholdText}`;
