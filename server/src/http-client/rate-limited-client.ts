@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import axios from 'axios';
 import { millisecondsInMinute } from 'date-fns/constants';
 import PQueue from 'p-queue';
@@ -27,14 +28,13 @@ export class SourceThrottledError extends Error {
 
 /** Paces this process's requests to one source, and sends none while the source throttles. */
 export class RateLimitedClient {
-  private readonly slots: PQueue;
+  /** Each request occupies a slot for `slotDurationMs`, however long its response takes. */
+  private readonly slots = new PQueue({ concurrency: BURST_REQUEST_COUNT });
+  private readonly slotDurationMs: number;
   private retryAtMs = 0;
 
   constructor(requestsPerMinute: number) {
-    this.slots = new PQueue({
-      intervalCap: BURST_REQUEST_COUNT,
-      interval: (BURST_REQUEST_COUNT * millisecondsInMinute) / requestsPerMinute,
-    });
+    this.slotDurationMs = (BURST_REQUEST_COUNT * millisecondsInMinute) / requestsPerMinute;
   }
 
   async requestJson<Body>(request: PrioritizedRequest, schema: z.ZodType<Body>): Promise<Body> {
@@ -56,12 +56,13 @@ export class RateLimitedClient {
     signal.throwIfAborted();
     return new Promise((resolve, reject) => {
       const rejectOnAbort = (): void => reject(signal.reason);
-      const grantSlot = (): void => {
+      const occupySlot = (): Promise<void> => {
         signal.removeEventListener('abort', rejectOnAbort);
         resolve();
+        return sleep(this.slotDurationMs, undefined, { ref: false });
       };
       signal.addEventListener('abort', rejectOnAbort);
-      void this.slots.add(grantSlot, { priority });
+      void this.slots.add(occupySlot, { priority });
     });
   }
 

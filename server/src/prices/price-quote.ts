@@ -1,3 +1,9 @@
+import { min } from 'date-fns/min';
+import { epochMsSchema } from '../http-client/upstream.schemas.js';
+
+/** A future time becomes now, because it would make every later quote look out of order. */
+export const quoteTimeSchema = epochMsSchema.transform((time) => min([time, new Date()]));
+
 export interface TimedPrice {
   ts: Date;
   priceUsd: string;

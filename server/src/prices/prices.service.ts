@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { EventEmitter2 } from '@nestjs/event-emitter';
-import { min } from 'date-fns/min';
 import { lockCoins } from '../coins/lock-coins.js';
 import { BroadcastService } from '../database/broadcast.service.js';
 import { type Database, InjectDatabase } from '../database/database.js';
@@ -19,13 +18,9 @@ export class PricesService {
 
   /** Commits a batch with at most one quote per coin, then waits for the event's listeners. */
   async applyQuotes(quotes: PriceQuote[], source: QuoteSource): Promise<void> {
-    // A quote dated in the future would make every later one look out of order.
-    const now = new Date();
-    const pastQuotes = quotes.map((quote) => ({ ...quote, quotedAt: min([quote.quotedAt, now]) }));
-
     const coinIds = await this.database.transaction(async (transaction) => {
       await lockCoins(transaction);
-      return this.repository.saveQuotes(pastQuotes, source, transaction);
+      return this.repository.saveQuotes(quotes, source, transaction);
     });
     if (coinIds.length > 0) {
       await this.broadcast.publish('prices');

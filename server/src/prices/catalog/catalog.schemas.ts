@@ -7,7 +7,7 @@ import {
   positiveDecimalSchema,
   upstreamDecimalSchema,
 } from '../../http-client/upstream.schemas.js';
-import type { TimedPrice } from '../price-quote.js';
+import { quoteTimeSchema, type TimedPrice } from '../price-quote.js';
 import type { CatalogEntry } from './coin-catalog-source.js';
 
 const SPARKLINE_POINT_COUNT = 24;
@@ -30,7 +30,7 @@ const marketRowSchema = z.object({
   high_24h: optionalAmountSchema,
   low_24h: optionalAmountSchema,
   price_change_percentage_24h: upstreamDecimalSchema.nullable().catch(null),
-  last_updated: z.string().transform(Date.parse).pipe(epochMsSchema).nullable().catch(null),
+  last_updated: z.string().transform(Date.parse).pipe(quoteTimeSchema).nullable().catch(null),
   sparkline_in_7d: z
     .object({ price: createValidRowsSchema(positiveDecimalSchema.transform(Number)) })
     .catch({ price: [] }),

@@ -6,6 +6,7 @@ import {
   epochMsSchema,
   positiveDecimalSchema,
 } from '../../http-client/upstream.schemas.js';
+import { quoteTimeSchema } from '../price-quote.js';
 import type { Candle, Ticker, TradingPair } from './price-stream-source.js';
 
 const symbolSchema = createTextSchema(50).min(1);
@@ -41,7 +42,7 @@ export const candlesSchema = createValidRowsSchema(
 const tickerRowsSchema = createValidRowsSchema(
   z
     .object({
-      E: epochMsSchema,
+      E: quoteTimeSchema,
       s: symbolSchema,
       c: positiveDecimalSchema,
       o: positiveDecimalSchema,

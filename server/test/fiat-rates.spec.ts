@@ -1,0 +1,60 @@
+import { describe, expect, it } from 'vitest';
+import { setUpMarketApp } from './support/market.js';
+
+const { app, responses } = setUpMarketApp();
+
+function serveRates(date: string, unitsPerEuro: Record<string, string>) {
+  const rows = Object.entries(unitsPerEuro).map(
+    ([currency, rate]) => `<Cube currency='${currency}' rate='${rate}'/>`,
+  );
+  const body = `<gesmes:Envelope><Cube><Cube time='${date}'>${rows.join('')}</Cube></Cube></gesmes:Envelope>`;
+  responses.set('/fiat/', { body });
+}
+
+async function pollRates() {
+  await app.runJob('poll-fiat-rates');
+  const response = await app.request().get('/fiat-rates');
+  return response.body;
+}
+
+describe('GET /fiat-rates', () => {
+  it('has only USD until a poll succeeds', async () => {
+    responses.set('/fiat/', { body: '<html>Maintenance</html>' });
+
+    expect(await pollRates()).toEqual({
+      items: [{ currency: 'USD', unitsPerUsd: '1' }],
+      date: null,
+    });
+  });
+
+  it('converts units per euro to units per dollar', async () => {
+    serveRates('2027-01-07', { USD: '1.25', JPY: '200' });
+
+    expect(await pollRates()).toEqual({
+      items: [
+        { currency: 'USD', unitsPerUsd: '1' },
+        { currency: 'EUR', unitsPerUsd: '0.8' },
+        { currency: 'JPY', unitsPerUsd: '160' },
+      ],
+      date: '2027-01-07',
+    });
+  });
+
+  it('skips rows with an unknown currency or an invalid rate', async () => {
+    serveRates('2027-01-07', { USD: '1.25', BGN: '1.95', JPY: '0', GBP: 'N/A' });
+
+    expect(await pollRates()).toMatchObject({ items: [{ currency: 'USD' }, { currency: 'EUR' }] });
+  });
+
+  it.each([
+    ['is older', '2027-01-01', 'USD'],
+    ['has no USD row', '2027-01-09', 'JPY'],
+  ])('keeps its rates when the document %s', async (_description, date, currency) => {
+    await pollRates();
+    serveRates(date, { [currency]: '2' });
+
+    const { items } = await pollRates();
+
+    expect(items).toContainEqual({ currency: 'EUR', unitsPerUsd: '0.9' });
+  });
+});
