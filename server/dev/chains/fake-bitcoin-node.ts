@@ -1,4 +1,4 @@
-import { getUnixTime } from 'date-fns';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { FakeNode, type RpcOutcome } from './fake-node.js';
 import type { FakeBitcoinTransaction } from './transactions.js';
 

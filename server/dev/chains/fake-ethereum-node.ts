@@ -1,4 +1,4 @@
-import { getUnixTime } from 'date-fns';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { encodeQuantity } from '../../src/whales/chains/ethereum-reader.js';
 import { type FakeBlock, FakeNode, type RpcOutcome } from './fake-node.js';
 import type { FakeEthereumTransaction } from './transactions.js';

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import Big from 'big.js';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { ApiError } from '../api/api-error.js';
 import { type Page, toPage } from '../api/pagination.js';
 import type { AppConfig } from '../config/app-config.js';

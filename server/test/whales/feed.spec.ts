@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { setUpTestApp } from '../support/test-app.js';
 import { createUser } from '../support/users.js';

@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { buildBitcoinTransfer } from '../../dev/chains/transactions.js';
 import { scannedBlocks } from '../../src/whales/whales.tables.js';

@@ -1,4 +1,7 @@
-import { addHours, addMinutes, subHours, subMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { buildEthereumTransfer } from '../../dev/chains/transactions.js';
 import { pricePoints } from '../../src/prices/prices.tables.js';

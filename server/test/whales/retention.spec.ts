@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { expect, it } from 'vitest';
 import { setUpTestApp } from '../support/test-app.js';
 import { insertWhaleTransfer, listStoredTransfers } from '../support/whales.js';

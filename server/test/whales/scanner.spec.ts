@@ -1,7 +1,11 @@
 import { fileURLToPath } from 'node:url';
 import { EventEmitter2 } from '@nestjs/event-emitter';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { buildBitcoinTransfer, buildEthereumTransfer } from '../../dev/chains/transactions.js';
+import {
+  buildBitcoinOutput,
+  buildBitcoinTransfer,
+  buildEthereumTransfer,
+} from '../../dev/chains/transactions.js';
 import { APP_CONFIG } from '../../src/config/config.module.js';
 import { createApp } from '../../src/create-app.js';
 import { BroadcastService } from '../../src/database/broadcast.service.js';
@@ -45,7 +49,7 @@ describe.each([
   {
     jobName: 'scan-ethereum',
     node: ethereum,
-    initialBlockCount: 150,
+    initialBlockCount: 100,
     mineTransfer: (amount: string) =>
       ethereum.mineBlock([buildEthereumTransfer('ETH', { amount, seed: amount })]),
   },
@@ -167,6 +171,47 @@ it("keeps the other chain's transfers in a reorganisation", async () => {
   await app.runJob('scan-bitcoin');
 
   expect(await listAmounts()).toEqual(['1001']);
+});
+
+it('rejects a block whose parent was replaced during the scan', async () => {
+  bitcoin.mineBlock([buildBitcoinTransfer({ amount: '1001' })]);
+  bitcoin.mineBlock();
+  app.get(EventEmitter2).once(WHALE_TRANSFERS_STORED, () => {
+    bitcoin.dropBlocks(2);
+    bitcoin.mineBlock([buildBitcoinTransfer({ amount: '2001' })]);
+    bitcoin.mineBlock([buildBitcoinTransfer({ amount: '2002' })]);
+  });
+
+  await app.runJob('scan-bitcoin');
+  await app.runJob('scan-bitcoin');
+
+  expect(await listAmounts()).toEqual(['2001', '2002']);
+});
+
+it('retries a block whose receipts are not available yet', async () => {
+  ethereum.mineBlock([buildEthereumTransfer('WETH', { amount: '1001' })]);
+  const handleCall = ethereum.handleCall.bind(ethereum);
+  const spy = vi
+    .spyOn(ethereum, 'handleCall')
+    .mockImplementation((method, params) =>
+      method === 'eth_getBlockReceipts' ? { result: [] } : handleCall(method, params),
+    );
+  await app.runJob('scan-ethereum');
+  spy.mockRestore();
+
+  await app.runJob('scan-ethereum');
+
+  expect(await listAmounts()).toEqual(['1001']);
+});
+
+it('stores no transfer when 999 of 1,000 BTC return to the sender', async () => {
+  const vin = [{ prevout: buildBitcoinOutput('sender', 1000) }];
+  const vout = [buildBitcoinOutput('recipient', 1), buildBitcoinOutput('sender', 999)];
+  bitcoin.mineBlock([{ txid: 'a'.repeat(64), vin, vout }, buildBitcoinTransfer({ amount: '50' })]);
+
+  await app.runJob('scan-bitcoin');
+
+  expect(await listAmounts()).toEqual(['50']);
 });
 
 it('labels an address from EXCHANGE_WALLETS_FILE', async () => {

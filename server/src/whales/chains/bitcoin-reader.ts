@@ -1,5 +1,5 @@
 import { Logger } from '@nestjs/common';
-import { fromUnixTime } from 'date-fns';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { z } from 'zod';
 import type { ExchangeDirectory } from '../labels/exchange-directory.js';
 import { extractBitcoinTransfer } from './bitcoin-transfers.js';

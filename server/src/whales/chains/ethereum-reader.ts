@@ -1,4 +1,4 @@
-import { fromUnixTime } from 'date-fns';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { z } from 'zod';
 import type { ExchangeDirectory } from '../labels/exchange-directory.js';
 import type { ChainBlock, ChainReader } from './chain-reader.js';
@@ -19,8 +19,8 @@ export function encodeQuantity(value: number | bigint): string {
 
 export class EthereumReader implements ChainReader {
   readonly chain = 'ethereum';
-  /** About 30 minutes. */
-  readonly initialBlockCount = 150;
+  /** About 20 minutes. */
+  readonly initialBlockCount = 100;
 
   constructor(
     private readonly client: JsonRpcClient,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { requestBytes } from '../../http-client/http-client.js';
 
-/** A Bitcoin block with its spent outputs is about 16 MB of JSON at most in practice. */
+/** A Bitcoin block with its spent outputs can exceed 16 MB of JSON. */
 const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
 
 const envelopeSchema = z.object({

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import Big from 'big.js';
-import { differenceInMinutes, min } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { min } from 'date-fns/min';
 import { ASSET_DEFINITIONS, type Chain, STABLECOIN_IDS } from '../assets.js';
 import type { ChainBlock } from '../chains/chain-reader.js';
 import type { NewWhaleTransfer } from '../whales.tables.js';

@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { AppConfig } from '../../config/app-config.js';
 import { InjectConfig } from '../../config/config.module.js';
 import { SourceHealthService } from '../../health/source-health.service.js';
