@@ -1,15 +1,27 @@
+import { type LinearModel, predictProbabilities } from './linear-model.js';
+import { extractSentimentFeatures } from './sentiment-features.js';
+import storedModel from './sentiment.weights.json' with { type: 'json' };
+
+/** In the order of the model's class indexes. */
+export const SENTIMENT_CLASSES = ['bearish', 'neutral', 'bullish'] as const;
+
 export type SentimentLabel =
   'bearish' | 'somewhat_bearish' | 'neutral' | 'somewhat_bullish' | 'bullish';
 
 const WEAK_SCORE_THRESHOLD = 0.15;
 const STRONG_SCORE_THRESHOLD = 0.35;
 
-const BULLISH_PATTERN = /\b(surge|soar|rall(y|ies)|jump|record high|approve|inflow)/i;
-const BEARISH_PATTERN = /\b(plunge|crash|fall|drop|hack|exploit|reject|outflow)/i;
+const MODEL: LinearModel = {
+  biases: storedModel.biases,
+  weights: new Map(Object.entries(storedModel.weights)),
+};
 
-/** Returns a score from -1 (bearish) to 1 (bullish). */
+/** Returns a score from -1 (bearish) to 1 (bullish), with three decimals. */
 export function scoreSentiment(title: string): number {
-  return (Number(BULLISH_PATTERN.test(title)) - Number(BEARISH_PATTERN.test(title))) / 2;
+  const [bearish = 0, , bullish = 0] = predictProbabilities(MODEL, extractSentimentFeatures(title));
+  const margin = bullish - bearish;
+  // Squaring keeps a weak margin (below 0.39) inside the neutral band.
+  return Number((margin * Math.abs(margin)).toFixed(3));
 }
 
 /** A score that equals a threshold gets the label further from neutral. */
