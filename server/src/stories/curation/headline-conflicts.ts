@@ -46,7 +46,11 @@ function confirmsSpeculation(profile: HeadlineProfile, other: HeadlineProfile): 
   return profile.isSevereEvent && other.isSpeculation && !other.isSevereEvent;
 }
 
-function hasExclusiveTerm(profile: HeadlineProfile, other: HeadlineProfile, stems: string[]): boolean {
+function hasExclusiveTerm(
+  profile: HeadlineProfile,
+  other: HeadlineProfile,
+  stems: string[],
+): boolean {
   return stems.some((stem) => profile.termWeights.has(stem) && !other.termWeights.has(stem));
 }
 

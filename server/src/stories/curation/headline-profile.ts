@@ -1,6 +1,12 @@
 import { isDictionaryWord } from './dictionary.js';
 import { classifyEvent, isRecurringColumn, isSevereEvent, isSpeculation } from './event-type.js';
-import { FIXED_PHRASES, GENERIC_WORDS, STOP_WORDS, SYNONYM_GROUPS, TOPIC_WORDS } from './lexicons/merge-terms.js';
+import {
+  FIXED_PHRASES,
+  GENERIC_WORDS,
+  STOP_WORDS,
+  SYNONYM_GROUPS,
+  TOPIC_WORDS,
+} from './lexicons/merge-terms.js';
 import { findPhrases } from './phrases.js';
 import { splitWords, stemPhrase, stemWord } from './stems.js';
 
@@ -67,7 +73,8 @@ export function buildHeadlineProfile(title: string): HeadlineProfile {
 function weighTerms(words: string[]): Map<string, number> {
   const replacements = findPhrases(words.map(stemWord), REPLACEMENTS);
   const remainingWords = words.filter(
-    (_, index) => !replacements.some((match) => index >= match.startIndex && index < match.endIndex),
+    (_, index) =>
+      !replacements.some((match) => index >= match.startIndex && index < match.endIndex),
   );
   const termWeights = new Map<string, number>();
   const addTerm = (term: string, weight: number): void => {

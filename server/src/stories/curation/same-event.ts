@@ -59,7 +59,9 @@ function calculateSimilarity(first: HeadlineProfile, second: HeadlineProfile): n
     sharedWeight += Math.min(weight, second.termWeights.get(term) ?? 0);
   }
   const similarity = sharedWeight / Math.sqrt(first.totalWeight * second.totalWeight);
-  return sharedWeight >= MIN_SHARED_WEIGHT || similarity >= MIN_SHORT_TITLE_SIMILARITY ? similarity : 0;
+  return sharedWeight >= MIN_SHARED_WEIGHT || similarity >= MIN_SHORT_TITLE_SIMILARITY
+    ? similarity
+    : 0;
 }
 
 /** True when each headline names a coin that the other does not. */
