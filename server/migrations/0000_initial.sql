@@ -368,7 +368,7 @@ CREATE INDEX "impact_predictions_published_at_index" ON "impact_predictions" USI
 CREATE INDEX "push_outbox_session_id_index" ON "push_outbox" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "push_outbox_channel_next_attempt_at_index" ON "push_outbox" USING btree ("channel","next_attempt_at");--> statement-breakpoint
 CREATE INDEX "stories_published_at_id_index" ON "stories" USING btree ("published_at","id");--> statement-breakpoint
-CREATE INDEX "stories_filter_index" ON "stories" USING gin ((ARRAY[floor(date_part('epoch', "published_at" AT TIME ZONE 'UTC') / 604800)::integer]),(ARRAY["sentiment_label"]),(ARRAY["impact_magnitude"]),"source_names","coin_ids","search_vector") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "stories_filter_index" ON "stories" USING gin ("search_vector",(ARRAY["impact_magnitude"])) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "stories_announceable_at_index" ON "stories" USING btree ("announceable_at") WHERE "stories"."announceable_at" is not null;--> statement-breakpoint
 CREATE INDEX "stories_needs_tagging_index" ON "stories" USING btree ("id") WHERE "stories"."needs_tagging";--> statement-breakpoint
 CREATE INDEX "story_coins_coin_id_published_at_story_id_index" ON "story_coins" USING btree ("coin_id","published_at","story_id");--> statement-breakpoint

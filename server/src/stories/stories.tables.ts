@@ -13,7 +13,6 @@ import {
 } from 'drizzle-orm/pg-core';
 import { coins } from '../coins/coins.tables.js';
 import { timestamptz } from '../database/columns.js';
-import { selectEpochWeek } from './search/story-week.js';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
@@ -52,22 +51,14 @@ export const stories = pgTable(
     coinIds: text().array().notNull().default([]),
     /** The names in the story's `story_sources` rows, copied here for filtering. */
     sourceNames: text().array().notNull().default([]),
-    /** The result of `buildSearchVector`. */
+    /** The result of `buildSearchVector`, which search and rare filters depend on. */
     searchVector: tsvector().notNull().default(''),
   },
   (table) => [
     index().on(table.publishedAt, table.id),
     // GIN indexes arrays but not scalars. Without `fastupdate` a search has no pending list to read.
     index('stories_filter_index')
-      .using(
-        'gin',
-        sql`(ARRAY[${selectEpochWeek(table.publishedAt)}])`,
-        sql`(ARRAY[${table.sentimentLabel}])`,
-        sql`(ARRAY[${table.impactMagnitude}])`,
-        table.sourceNames,
-        table.coinIds,
-        table.searchVector,
-      )
+      .using('gin', table.searchVector, sql`(ARRAY[${table.impactMagnitude}])`)
       .with({ fastupdate: false }),
     index().on(table.announceableAt).where(isNotNull(table.announceableAt)),
     index('stories_needs_tagging_index')

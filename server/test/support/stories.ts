@@ -9,18 +9,21 @@ import type { TestUser } from './users.js';
 export type StoryOverrides = Partial<typeof stories.$inferInsert>;
 
 function buildStory(overrides: StoryOverrides = {}) {
+  const { sourceName = 'Ledger Post' } = overrides;
   const values = {
     title: 'Exchange publishes its quarterly report',
     summary: 'The report covers trading volume.',
-    sourceName: 'Ledger Post',
+    sourceName,
+    sourceNames: [sourceName],
+    coinIds: [],
     url: `https://ledgerpost.example/${randomUUID()}`,
     publishedAt: new Date(),
     sentimentScore: '0',
     sentimentLabel: 'neutral' as const,
     ...overrides,
   };
-  const searchVector = buildSearchVector([values.title, values.summary], values.publishedAt);
-  return { sourceNames: [values.sourceName], searchVector, ...values };
+  const searchVector = buildSearchVector(values, [values.title, values.summary]);
+  return { ...values, searchVector };
 }
 
 /** Inserts a neutral story with one source, published now. The coins in `coinIds` must exist. */

@@ -34,7 +34,7 @@ export function composeStory(
     ...sources.flatMap(({ title, summary }) => [title, summary]),
     ...coins.flatMap(({ symbol, name }) => [symbol, name]),
   ];
-  return {
+  const story = {
     id: firstSource.storyId,
     title: firstSource.title,
     summary: sources.find(({ summary }) => summary !== '')?.summary ?? '',
@@ -49,8 +49,8 @@ export function composeStory(
     sentimentLabel: getSentimentLabel(sentimentScore),
     breaking,
     announceableAt: breaking && mayPush ? now : null,
-    searchVector: buildSearchVector(searchTexts, firstSource.publishedAt),
   };
+  return { ...story, searchVector: buildSearchVector(story, searchTexts) };
 }
 
 function isWidelyReported(sources: StorySourceRow[]): boolean {

@@ -6,7 +6,7 @@ const UNSPACED_SCRIPT_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/gu;
 const TERM_PATTERN = /[\p{L}\p{N}]{1,40}/gu;
 
 /**
- * Splits `text` into lower-case terms of letters and digits, so a term never holds query syntax.
+ * Splits `text` into lower-case terms of letters and digits, without accents.
  * Each character of a script that is written without spaces is one term.
  */
 export function extractSearchTerms(text: string): string[] {

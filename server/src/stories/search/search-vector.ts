@@ -1,9 +1,10 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { millisecondsInWeek, secondsInWeek } from 'date-fns/constants';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { stories, type StoryRow } from '../stories.tables.js';
 import { extractSearchTerms } from './search-terms.js';
-import { getEpochWeek } from './story-week.js';
 
-// A GIN index reads every match of a prefix before it applies any other condition. Each lexeme
-// therefore starts with its story's week, which limits that read to one week of stories.
+// An inverted index cannot return stories in time order, and reads every story of a common word.
+// Each lexeme therefore starts with its story's week, so that a query reads one week at a time.
 
 /** More than the weeks that a story is kept for, and short enough to repeat in every lexeme. */
 const WEEK_CYCLE_LENGTH = 100;
@@ -11,26 +12,57 @@ const WEEK_CYCLE_LENGTH = 100;
 const STORED_PREFIX_LENGTHS = [1, 2];
 const WEEK_PLACEHOLDER = '#';
 
-/** Returns the `tsvector` literal under which a story with these `texts` is found. */
-export function buildSearchVector(texts: string[], publishedAt: Date): string {
-  const week = getEpochWeek(publishedAt) % WEEK_CYCLE_LENGTH;
-  const lexemes = texts
-    .flatMap(extractSearchTerms)
-    .flatMap((term) => [
-      `${week}_${term}`,
-      ...STORED_PREFIX_LENGTHS.map((length) => `${week}~${term.slice(0, length)}`),
-    ]);
-  return [...new Set(lexemes)].join(' ');
+/** A lexeme is the week, one of these markers and a value, such as `75cbitcoin`. */
+const MARKERS = { word: 'w', prefix: 'p', coin: 'c', source: 's', label: 'l' };
+
+type LexemeKind = keyof typeof MARKERS;
+type IndexedColumns = Pick<StoryRow, 'publishedAt' | 'coinIds' | 'sourceNames' | 'sentimentLabel'>;
+
+/** Returns the `tsvector` literal that indexes `story` by its columns and the words of `texts`. */
+export function buildSearchVector(story: IndexedColumns, texts: string[]): string {
+  const terms = texts.flatMap(extractSearchTerms);
+  const prefixes = terms.flatMap((term) => STORED_PREFIX_LENGTHS.map((end) => term.slice(0, end)));
+  const keys = new Set([
+    ...terms.map((term) => formatKey('word', term)),
+    ...prefixes.map((prefix) => formatKey('prefix', prefix)),
+    ...story.coinIds.map((coinId) => formatKey('coin', coinId)),
+    ...story.sourceNames.map((name) => formatKey('source', name)),
+    formatKey('label', story.sentimentLabel),
+  ]);
+  const week = Math.floor(story.publishedAt.getTime() / millisecondsInWeek) % WEEK_CYCLE_LENGTH;
+  return [...keys].map((key) => `${week}${key}`).join(' ');
 }
 
-/** Builds a `tsquery` for the stories of `week` that needs every term, the last as a prefix. */
-export function buildSearchQuery(text: string, week: SQL): SQL {
-  const operands = extractSearchTerms(text).map((term, index, terms) => {
+/** Builds the number of whole weeks from the Unix epoch to `time`. */
+export function selectEpochWeek(time: SQLWrapper): SQL<number> {
+  return sql`floor(date_part('epoch', ${time}) / ${secondsInWeek})::integer`;
+}
+
+/** Matches the stories of `week` that hold every word of `text`, the last as a prefix. */
+export function matchWords(text: string, week: SQL): SQL {
+  const keys = extractSearchTerms(text).map((term, index, terms) => {
     if (index < terms.length - 1) {
-      return `_${term}`;
+      return formatKey('word', term);
     }
-    return STORED_PREFIX_LENGTHS.includes(term.length) ? `~${term}` : `_${term}:*`;
+    const isStoredPrefix = STORED_PREFIX_LENGTHS.includes(term.length);
+    return isStoredPrefix ? formatKey('prefix', term) : `${formatKey('word', term)}:*`;
   });
-  const template = operands.map((operand) => WEEK_PLACEHOLDER + operand).join(' & ');
-  return sql`replace(${template}, ${WEEK_PLACEHOLDER}, (${week} % ${WEEK_CYCLE_LENGTH})::text)::tsquery`;
+  return matchKeys(keys, '&', week);
+}
+
+/** Matches the stories of `week` with any of `values`, ignoring differences in punctuation. */
+export function matchAnyLexeme(kind: LexemeKind, values: string[], week: SQL): SQL {
+  const keys = values.map((value) => formatKey(kind, value));
+  return matchKeys(keys, '|', week);
+}
+
+function matchKeys(keys: string[], operator: '&' | '|', week: SQL): SQL {
+  const template = keys.map((key) => WEEK_PLACEHOLDER + key).join(operator);
+  const weekText = sql`(${week} % ${WEEK_CYCLE_LENGTH})::text`;
+  return sql`${stories.searchVector} @@ replace(${template}, ${WEEK_PLACEHOLDER}, ${weekText})::tsquery`;
+}
+
+/** Keeps only letters and digits, so `value` cannot add `tsquery` syntax. */
+function formatKey(kind: LexemeKind, value: string): string {
+  return MARKERS[kind] + value.replace(/[^\p{L}\p{N}]/gu, '');
 }

@@ -1,8 +1,14 @@
 import { subHours } from 'date-fns';
-import { and, arrayOverlaps, gte, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, arrayOverlaps, gte, inArray, lte, type SQL, sql } from 'drizzle-orm';
 import type { SentimentSide, StoryFilter, StoryPageQuery, Timeframe } from '../stories.schemas.js';
-import { impactMagnitudeEnum, stories, type StoryRow } from '../stories.tables.js';
-import { buildSearchQuery } from './search-vector.js';
+import {
+  type ImpactMagnitude,
+  impactMagnitudeEnum,
+  sentimentLabelEnum,
+  stories,
+  type StoryRow,
+} from '../stories.tables.js';
+import { matchAnyLexeme, matchWords } from './search-vector.js';
 
 const TIMEFRAME_HOURS: Record<Timeframe, number> = { '1h': 1, '24h': 24, '7d': 168 };
 
@@ -13,7 +19,7 @@ const SENTIMENT_LABELS: Record<SentimentSide, StoryRow['sentimentLabel'][]> = {
 };
 
 /** The index costs more with each coin, while testing rows costs less because more of them match. */
-const MAX_INDEXED_COIN_COUNT = 40;
+const MAX_INDEXED_COIN_COUNT = 120;
 
 export function matchTimeRange({ timeframe, from, to, cursor }: StoryPageQuery): SQL {
   const condition = and(
@@ -25,30 +31,49 @@ export function matchTimeRange({ timeframe, from, to, cursor }: StoryPageQuery):
   return condition ?? sql`true`;
 }
 
-/** Tests a story of `week` against every filter but time, in the terms of `stories_filter_index`. */
+/** Tests a story of `week` against every filter but time. */
 export function matchContent(filter: StoryFilter, week: SQL): SQL {
-  const { coinIds, sources, sentiment, minImpact, q } = filter;
-  const labels = sentiment?.flatMap((side) => SENTIMENT_LABELS[side]);
-  const magnitudes = impactMagnitudeEnum.enumValues;
+  const { coinIds = [], sources = [], minImpact, q } = filter;
+  const labels = getSentimentLabels(filter);
   const condition = and(
-    labels?.length ? matchAnyValue(stories.sentimentLabel, labels) : undefined,
-    minImpact &&
-      matchAnyValue(stories.impactMagnitude, magnitudes.slice(magnitudes.indexOf(minImpact))),
-    sources?.length ? arrayOverlaps(stories.sourceNames, sources) : undefined,
-    coinIds?.length ? matchAnyCoin(coinIds) : undefined,
-    q ? sql`${stories.searchVector} @@ ${buildSearchQuery(q, week)}` : undefined,
+    labels.length > 0 ? inArray(stories.sentimentLabel, labels) : undefined,
+    minImpact && matchMinImpact(minImpact),
+    sources.length > 0 ? arrayOverlaps(stories.sourceNames, sources) : undefined,
+    coinIds.length > 0 ? matchAnyCoin(coinIds) : undefined,
+    q ? matchWords(q, week) : undefined,
   );
   return condition ?? sql`true`;
 }
 
-function matchAnyValue(column: SQLWrapper, values: string[]): SQL {
-  return sql`ARRAY[${column}] && ${sql.param(values)}`;
+/** Narrows the stories of `week` through the inverted index. `matchContent` decides on each. */
+export function matchCandidates(filter: StoryFilter, week: SQL): SQL {
+  const { coinIds = [], sources = [], q } = filter;
+  const labels = getSentimentLabels(filter);
+  const usesCoinLexemes = coinIds.length > 0 && coinIds.length <= MAX_INDEXED_COIN_COUNT;
+  const condition = and(
+    labels.length > 0 ? matchAnyLexeme('label', labels, week) : undefined,
+    sources.length > 0 ? matchAnyLexeme('source', sources, week) : undefined,
+    usesCoinLexemes ? matchAnyLexeme('coin', coinIds, week) : undefined,
+  );
+  if (condition) {
+    return condition;
+  }
+  // Some lexeme must select the week. Search words do, and every story has a label.
+  return q ? sql`true` : matchAnyLexeme('label', sentimentLabelEnum.enumValues, week);
 }
 
+function getSentimentLabels({ sentiment = [] }: StoryFilter): StoryRow['sentimentLabel'][] {
+  return sentiment.flatMap((side) => SENTIMENT_LABELS[side]);
+}
+
+function matchMinImpact(minImpact: ImpactMagnitude): SQL {
+  const { enumValues } = impactMagnitudeEnum;
+  const magnitudes = enumValues.slice(enumValues.indexOf(minImpact));
+  return sql`ARRAY[${stories.impactMagnitude}] && ${sql.param(magnitudes)}`;
+}
+
+/** `= ANY` hashes a long list, whereas `&&` compares every pair. */
 function matchAnyCoin(coinIds: string[]): SQL {
-  if (coinIds.length <= MAX_INDEXED_COIN_COUNT) {
-    return arrayOverlaps(stories.coinIds, coinIds);
-  }
   return sql`EXISTS (
     SELECT FROM unnest(${stories.coinIds}) AS coin_id WHERE coin_id = ANY (${sql.param(coinIds)})
   )`;

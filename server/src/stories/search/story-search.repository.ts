@@ -3,8 +3,8 @@ import { desc, max, min, type SQL, sql } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../../database/database.js';
 import type { StoryPageQuery } from '../stories.schemas.js';
 import { stories } from '../stories.tables.js';
-import { matchContent, matchTimeRange } from './story-conditions.js';
-import { selectEpochWeek } from './story-week.js';
+import { selectEpochWeek } from './search-vector.js';
+import { matchCandidates, matchContent, matchTimeRange } from './story-conditions.js';
 
 const NEWEST_FIRST = sql`${desc(stories.publishedAt)}, ${desc(stories.id)}`;
 
@@ -51,6 +51,7 @@ export class StorySearchRepository {
   /** Stops at the week that fills the limit. `OFFSET 0` hides the time index from the planner. */
   private searchWeekByWeek(query: StoryPageQuery): Promise<string[]> {
     const timeRange = matchTimeRange(query);
+    const week = sql`weeks.week`;
     return this.selectIds(sql`
       SELECT matches.id
       FROM generate_series(
@@ -61,8 +62,7 @@ export class StorySearchRepository {
       CROSS JOIN LATERAL (
         SELECT id FROM (
           SELECT id, published_at FROM ${stories}
-          WHERE ARRAY[${selectEpochWeek(stories.publishedAt)}] && ARRAY[weeks.week]
-            AND ${matchContent(query, sql`weeks.week`)}
+          WHERE ${matchCandidates(query, week)} AND ${matchContent(query, week)}
           OFFSET 0
         ) AS stories
         WHERE ${timeRange}
