@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { eq, inArray, lte } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../database/database.js';
+import { matchUnlockedRows } from '../database/unlocked-rows.js';
+import { pushTokens } from '../notifications/notifications.tables.js';
 import type { Principal } from './access.decorators.js';
 import { sessions, users } from './auth.tables.js';
 
@@ -33,6 +35,11 @@ export class SessionsRepository {
 
   async deleteSession(sessionId: string): Promise<void> {
     await this.database.delete(sessions).where(eq(sessions.id, sessionId));
+  }
+
+  async deletePushTokensIdleSince(time: Date): Promise<void> {
+    const idleSessionIds = this.database.select({ id: sessions.id }).from(sessions).where(lte(sessions.lastUsedAt, time));
+    await this.database.delete(pushTokens).where(matchUnlockedRows(pushTokens, inArray(pushTokens.sessionId, idleSessionIds)));
   }
 
   async updateLastUsedAt(sessionId: string, lastUsedAt: Date): Promise<void> {

@@ -1,8 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInDays } from 'date-fns/differenceInDays';
+import { subDays } from 'date-fns/subDays';
 import { ApiError } from '../api/api-error.js';
 import type { Database } from '../database/database.js';
+import { JobRegistry } from '../jobs/job-registry.js';
 import type { Principal } from './access.decorators.js';
 import { SessionsRepository } from './sessions.repository.js';
 
@@ -16,8 +19,18 @@ interface Authentication {
 }
 
 @Injectable()
-export class SessionsService {
-  constructor(private readonly repository: SessionsRepository) {}
+export class SessionsService implements OnModuleInit {
+  constructor(private readonly repository: SessionsRepository, private readonly jobs: JobRegistry) {}
+
+  onModuleInit(): void {
+    // An expired session keeps its row: `session_unknown` would make the app drop its queued writes.
+    // So no cascade ends its push token.
+    this.jobs.registerRecurringJob({
+      name: 'expire-push-tokens',
+      intervalMs: millisecondsInHour,
+      run: () => this.repository.deletePushTokensIdleSince(subDays(new Date(), MAX_IDLE_DAYS)),
+    });
+  }
 
   /** Returns the new session's bearer token. Only its hash is stored. */
   async createSession(userId: string, transaction?: Database): Promise<string> {

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { registerPushToken } from '../support/alerts.js';
 import { findTablesContaining } from '../support/database-search.js';
 import { setUpTestApp } from '../support/test-app.js';
 import { createSession, createUser, getUser, type TestUser } from '../support/users.js';
@@ -44,9 +45,22 @@ describe('a session', () => {
   it('still answers session_expired years later, after a new sign-in', async () => {
     advanceDays(1000);
     await getUser(app, user);
+    await app.runJob('expire-push-tokens');
     await createSession(app, user);
 
     expect(await getUser(app, user)).toMatchObject({ code: 'session_expired' });
+  });
+
+  it.each([
+    [179, ['push_tokens']],
+    [180, []],
+  ])('after %i idle days has its push token in the tables %j', async (dayCount, expectedTables) => {
+    const pushToken = await registerPushToken(app, user);
+    advanceDays(dayCount);
+
+    await app.runJob('expire-push-tokens');
+
+    expect(await findTablesContaining(app, [pushToken])).toEqual(expectedTables);
   });
 });
 

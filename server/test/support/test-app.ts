@@ -27,6 +27,8 @@ export class TestApp {
   database!: Database;
   url!: string;
   upstreamServer!: UpstreamServer;
+  /** Every registered route but the automatic HEAD ones, such as `GET /coins/:id/history`. */
+  readonly routes: string[] = [];
   private dropDatabase!: () => Promise<void>;
 
   async start({
@@ -48,6 +50,11 @@ export class TestApp {
       ...environment,
     });
     this.nest = await createApp({ config, impactPredictor });
+    this.nest.getHttpAdapter().getInstance().addHook('onRoute', ({ method, url }) => {
+      if (method !== 'HEAD') {
+        this.routes.push(`${String(method)} ${url}`);
+      }
+    });
     await this.nest.listen(0, '127.0.0.1');
     this.url = await this.nest.getUrl();
     this.database = this.nest.get(DATABASE);
