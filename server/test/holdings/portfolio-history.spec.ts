@@ -67,6 +67,16 @@ describe('GET /portfolio/history', () => {
     expect(items).toHaveLength(expectedCount);
   });
 
+  it('doubles the interval from 150 held coins', async () => {
+    const coins = Array.from({ length: 150 }, (_, index) => ({ id: `coin-${index}` }));
+    await insertCoins(app, ...coins);
+    await insertHoldings(app, user.id, coins.map(({ id }) => ({ coinId: id })));
+
+    const { items } = await getHistory('7D');
+
+    expect(items).toHaveLength(43);
+  });
+
   it('counts each holding from its buy date', async () => {
     await insertPrices('bitcoin', '60000');
     await insertPrices('ethereum', '3000');

@@ -3,6 +3,9 @@ import { sql } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../../database/database.js';
 import type { SamplingPlan } from './sampling-plan.js';
 
+/** Each multiple of this many held coins skips one more time between samples, to bound the cost. */
+const COINS_PER_STRIDE = 150;
+
 type SampleRow = { ts: string; valueUsd: string; isPartial: boolean };
 
 @Injectable()
@@ -10,7 +13,7 @@ export class PortfolioHistoryRepository {
   constructor(@InjectDatabase() private readonly database: Database) {}
 
   /**
-   * Values the user's holdings at each of `times`. Missing history never reads as zero: a gap takes
+   * Values the user's holdings at the plan's `times`. Missing history never reads as zero: a gap takes
    * the price before it, and the time before a coin's first price takes that price. A coin without
    * a current price is left out of every sample, as it is left out of the portfolio's total.
    */
@@ -19,15 +22,20 @@ export class PortfolioHistoryRepository {
     { times, now, toleranceMs }: SamplingPlan,
   ): Promise<SampleRow[]> {
     const { rows } = await this.database.execute<SampleRow>(sql`
-      WITH samples AS (
-        SELECT unnest(${sql.param(times)}::timestamptz[]) AS ts
-      ),
-      purchases AS (
+      WITH purchases AS (
         -- East of UTC, today's date begins before its 00:00 UTC.
         SELECT coin_id, least(buy_date::timestamptz, ${now}) AS bought_at, sum(quantity) AS quantity
         FROM holdings
         WHERE user_id = ${userId}
         GROUP BY coin_id, bought_at
+      ),
+      samples AS (
+        SELECT ts
+        FROM unnest(${sql.param(times)}::timestamptz[]) WITH ORDINALITY AS times(ts, ordinal)
+        CROSS JOIN (
+          SELECT 1 + count(DISTINCT coin_id) / ${COINS_PER_STRIDE} AS length FROM purchases
+        ) AS stride
+        WHERE (ordinal - 1) % stride.length = 0 OR ts = ${now}
       ),
       positions AS (
         SELECT
