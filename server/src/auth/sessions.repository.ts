@@ -38,8 +38,13 @@ export class SessionsRepository {
   }
 
   async deletePushTokensIdleSince(time: Date): Promise<void> {
-    const idleSessionIds = this.database.select({ id: sessions.id }).from(sessions).where(lte(sessions.lastUsedAt, time));
-    await this.database.delete(pushTokens).where(matchUnlockedRows(pushTokens, inArray(pushTokens.sessionId, idleSessionIds)));
+    const idleSessionIds = this.database
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(lte(sessions.lastUsedAt, time));
+    await this.database
+      .delete(pushTokens)
+      .where(matchUnlockedRows(pushTokens, inArray(pushTokens.sessionId, idleSessionIds)));
   }
 
   async updateLastUsedAt(sessionId: string, lastUsedAt: Date): Promise<void> {

@@ -20,7 +20,10 @@ interface Authentication {
 
 @Injectable()
 export class SessionsService implements OnModuleInit {
-  constructor(private readonly repository: SessionsRepository, private readonly jobs: JobRegistry) {}
+  constructor(
+    private readonly repository: SessionsRepository,
+    private readonly jobs: JobRegistry,
+  ) {}
 
   onModuleInit(): void {
     // An expired session keeps its row: `session_unknown` would make the app drop its queued writes.

@@ -57,8 +57,13 @@ describe('a request that waits for the deletion to commit', () => {
 
 describe('a deletion among concurrent writes and an alert evaluation', () => {
   async function runRace() {
-    await app.request(account).post('/alerts').send(buildPriceAlert({ threshold: '2000' }));
-    const requests = [...WRITE_ROUTES, ...WRITE_ROUTES].map((route) => fixture.callRoute(route, account));
+    await app
+      .request(account)
+      .post('/alerts')
+      .send(buildPriceAlert({ threshold: '2000' }));
+    const requests = [...WRITE_ROUTES, ...WRITE_ROUTES].map((route) =>
+      fixture.callRoute(route, account),
+    );
     const [responses] = await Promise.all([Promise.all(requests), app.runJob('sweep-alerts')]);
     return responses;
   }

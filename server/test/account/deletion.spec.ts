@@ -104,13 +104,21 @@ describe('signing in after a deletion', () => {
   it('creates a new, free user', async () => {
     const session = await fixture.signIn(account.subject);
 
-    expect(session).toMatchObject({ isNewUser: true, user: { isPremium: false, entitlement: null } });
+    expect(session).toMatchObject({
+      isNewUser: true,
+      user: { isPremium: false, entitlement: null },
+    });
   });
 
   it('starts with no data', async () => {
     const session = await fixture.signIn(account.subject);
 
-    expect(await fixture.getExport(session)).toMatchObject({ watchItems: [], holdings: [], alerts: [], alertEvents: [] });
+    expect(await fixture.getExport(session)).toMatchObject({
+      watchItems: [],
+      holdings: [],
+      alerts: [],
+      alertEvents: [],
+    });
   });
 
   it('allows Restore', async () => {

@@ -46,7 +46,10 @@ describe('the log', () => {
     await rejectInserts('holdings');
     const readLog = captureLog();
 
-    await app.request(user).post('/holdings').send(buildHolding({ quantity: '12.3456', note: 'Cold wallet' }));
+    await app
+      .request(user)
+      .post('/holdings')
+      .send(buildHolding({ quantity: '12.3456', note: 'Cold wallet' }));
 
     const texts = ['Request failed', user.token, user.id, '12.3456', 'Cold wallet'];
     expect(findInLog(readLog(), texts)).toEqual(['Request failed']);
@@ -59,7 +62,9 @@ describe('the log', () => {
 
     await app.request().post('/auth/google').send({ idToken });
 
-    expect(findInLog(readLog(), ['Request failed', idToken, 'subject-1'])).toEqual(['Request failed']);
+    expect(findInLog(readLog(), ['Request failed', idToken, 'subject-1'])).toEqual([
+      'Request failed',
+    ]);
   });
 
   it('reports an Apple outage without the authorization code', async () => {

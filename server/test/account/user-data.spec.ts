@@ -20,7 +20,12 @@ describe('GET /me/data-summary', () => {
 
     const response = await app.request(account).get('/me/data-summary');
 
-    expect(response.body).toEqual({ watchItemCount: 1, holdingCount: 3, alertCount: 2, alertEventCount: 1 });
+    expect(response.body).toEqual({
+      watchItemCount: 1,
+      holdingCount: 3,
+      alertCount: 2,
+      alertEventCount: 1,
+    });
   });
 });
 

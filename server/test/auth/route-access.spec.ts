@@ -27,7 +27,9 @@ const fixture = setUpAccounts();
 const { app } = fixture;
 
 function listPrivateRoutes(pattern = /./) {
-  const routes = app.routes.filter((route) => !PUBLIC_ROUTES.includes(route) && pattern.test(route));
+  const routes = app.routes.filter(
+    (route) => !PUBLIC_ROUTES.includes(route) && pattern.test(route),
+  );
   expect(routes).not.toEqual([]);
   return routes;
 }

@@ -70,7 +70,11 @@ describe('GET /portfolio/history', () => {
   it('doubles the interval from 150 held coins', async () => {
     const coins = Array.from({ length: 150 }, (_, index) => ({ id: `coin-${index}` }));
     await insertCoins(app, ...coins);
-    await insertHoldings(app, user.id, coins.map(({ id }) => ({ coinId: id })));
+    await insertHoldings(
+      app,
+      user.id,
+      coins.map(({ id }) => ({ coinId: id })),
+    );
 
     const { items } = await getHistory('7D');
 

@@ -38,7 +38,10 @@ class AccountFixture {
     const session = await this.signIn(subject);
     const secondSession = await this.signIn(subject);
     const userId: string = session.user.id;
-    const pushTokens = [await registerPushToken(app, session), await registerPushToken(app, secondSession)];
+    const pushTokens = [
+      await registerPushToken(app, session),
+      await registerPushToken(app, secondSession),
+    ];
     await putReceipt(app, session, await this.store.purchasePlan(storeAccount, 'premium_yearly'));
 
     const rowIds = [
@@ -47,12 +50,35 @@ class AccountFixture {
       await this.createRow(session, '/alerts', buildPriceAlert({ threshold: '2000' })),
       await this.fireDueAlert(session),
     ];
-    await app.database.insert(storyPushes).values({ userId, storyId: randomUUID(), createdAt: new Date() });
+    await app.database
+      .insert(storyPushes)
+      .values({ userId, storyId: randomUUID(), createdAt: new Date() });
 
-    const sessionRows = await app.database.select().from(sessions).where(eq(sessions.userId, userId));
+    const sessionRows = await app.database
+      .select()
+      .from(sessions)
+      .where(eq(sessions.userId, userId));
     const sessionKeys = sessionRows.flatMap((row) => [row.id, row.tokenHash]);
-    const identifiers = [userId, subject, storeAccount, note, pushTokens, rowIds, sessionKeys].flat();
-    return { token: session.token, secondSession, userId, subject, storeAccount, note, pushTokens, rowIds, identifiers };
+    const identifiers = [
+      userId,
+      subject,
+      storeAccount,
+      note,
+      pushTokens,
+      rowIds,
+      sessionKeys,
+    ].flat();
+    return {
+      token: session.token,
+      secondSession,
+      userId,
+      subject,
+      storeAccount,
+      note,
+      pushTokens,
+      rowIds,
+      identifiers,
+    };
   }
 
   async getExport(session: { token: string }) {
@@ -74,7 +100,9 @@ class AccountFixture {
       receipt: await this.store.purchasePlan(randomUUID(), 'premium_monthly'),
     };
     const request = this.app.request(caller)[method](path.replaceAll(/:\w+/g, id));
-    const { status, body, headers } = await (method === 'get' ? request.query({ range: '1D' }) : request.send(input));
+    const { status, body, headers } = await (method === 'get'
+      ? request.query({ range: '1D' })
+      : request.send(input));
     return { route, status, body, cacheControl: headers['cache-control'] };
   }
 

@@ -50,11 +50,14 @@ export class TestApp {
       ...environment,
     });
     this.nest = await createApp({ config, impactPredictor });
-    this.nest.getHttpAdapter().getInstance().addHook('onRoute', ({ method, url }) => {
-      if (method !== 'HEAD') {
-        this.routes.push(`${String(method)} ${url}`);
-      }
-    });
+    this.nest
+      .getHttpAdapter()
+      .getInstance()
+      .addHook('onRoute', ({ method, url }) => {
+        if (method !== 'HEAD') {
+          this.routes.push(`${String(method)} ${url}`);
+        }
+      });
     await this.nest.listen(0, '127.0.0.1');
     this.url = await this.nest.getUrl();
     this.database = this.nest.get(DATABASE);

@@ -37,10 +37,13 @@ export class PortfolioHistoryRepository {
         ) AS stride
         WHERE (ordinal - 1) % stride.length = 0 OR ts = ${now}
       ),
-      positions AS (
+      -- Without MATERIALIZED, the planner may repeat these two steps for every sample.
+      positions AS MATERIALIZED (
         SELECT
           coin_id,
           coins.price_usd AS current_price_usd,
+          (SELECT price_usd FROM price_points WHERE coin_id = coins.id ORDER BY ts LIMIT 1)
+            AS first_price_usd,
           sum(quantity) OVER by_coin AS quantity,
           bought_at AS starts_at,
           lead(bought_at, 1, 'infinity') OVER by_coin AS ends_at
@@ -48,17 +51,13 @@ export class PortfolioHistoryRepository {
         JOIN coins ON coins.id = coin_id
         WINDOW by_coin AS (PARTITION BY coin_id ORDER BY bought_at)
       ),
-      valuations AS (
+      valuations AS MATERIALIZED (
         SELECT
           samples.ts,
           quantity * CASE
             WHEN current_price_usd IS NULL THEN 0
             WHEN samples.ts = ${now} THEN current_price_usd
-            ELSE coalesce(
-              last_point.price_usd,
-              (SELECT price_usd FROM price_points WHERE coin_id = positions.coin_id ORDER BY ts LIMIT 1),
-              current_price_usd
-            )
+            ELSE coalesce(last_point.price_usd, first_price_usd, current_price_usd)
           END AS value_usd,
           CASE
             WHEN current_price_usd IS NULL THEN true
