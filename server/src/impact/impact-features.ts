@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours, subHours } from 'date-fns';
 import { calculateMean, calculateVolatility } from '../indices/statistics.js';
 import { classifyEvent, type EventType } from '../stories/curation/event-type.js';
 import type { Features } from '../stories/curation/linear-model.js';
@@ -6,9 +6,8 @@ import type { ImpactInput } from './impact-predictor.js';
 
 export const HORIZON_HOURS = 24;
 
-/** Features are centred on an ordinary day, so that a contribution is a deviation from one. */
+/** At this volatility the features are 0, which is the reference that the rationale compares with. */
 const TYPICAL_DAILY_VOLATILITY = 0.03;
-export const TYPICAL_WEEKEND_SHARE = 2 / 7;
 
 /** Keeps the logarithm finite when the price is constant. */
 const MIN_DAILY_VOLATILITY = 0.001;
@@ -25,18 +24,20 @@ export interface ImpactSignals {
   /** Both volatilities are scaled to one day. */
   lastDayVolatility: number;
   lastWeekVolatility: number;
-  /** The share of the horizon that falls on a Saturday or Sunday in UTC. */
-  weekendShare: number;
+  /** The weekend's share of the next 24 hours, less its share of the last 24. */
+  weekendShareChange: number;
   sentimentScore: number;
   eventType: EventType;
   sourceCount: number;
 }
 
 export function extractSignals(input: ImpactInput): ImpactSignals {
+  const nextWeekendShare = calculateWeekendShare(input.publishedAt);
+  const lastWeekendShare = calculateWeekendShare(subHours(input.publishedAt, HORIZON_HOURS));
   return {
     lastDayVolatility: calculateDailyVolatility(input.hourlyPrices.slice(-(HORIZON_HOURS + 1))),
     lastWeekVolatility: calculateDailyVolatility(input.hourlyPrices),
-    weekendShare: calculateWeekendShare(input.publishedAt),
+    weekendShareChange: nextWeekendShare - lastWeekendShare,
     sentimentScore: input.sentimentScore,
     eventType: classifyEvent(input.title),
     sourceCount: input.sourceCount,
@@ -52,7 +53,7 @@ export function buildFeatures(
       lastDayVolatility: Math.log(signals.lastDayVolatility / TYPICAL_DAILY_VOLATILITY),
       lastWeekVolatility: Math.log(signals.lastWeekVolatility / TYPICAL_DAILY_VOLATILITY),
     },
-    timing: { weekendShare: signals.weekendShare - TYPICAL_WEEKEND_SHARE },
+    timing: { weekendShareChange: signals.weekendShareChange },
     sentiment: {
       sentimentScore: signals.sentimentScore,
       sentimentStrength: Math.abs(signals.sentimentScore),
@@ -68,9 +69,10 @@ function calculateDailyVolatility(hourlyPrices: number[]): number {
   return Math.max(dailyVolatility, MIN_DAILY_VOLATILITY);
 }
 
-function calculateWeekendShare(publishedAt: Date): number {
+/** Returns the share of the 24 hours from `startTime` that falls on a UTC Saturday or Sunday. */
+function calculateWeekendShare(startTime: Date): number {
   const weekdays = Array.from({ length: HORIZON_HOURS }, (_, hourOffset) =>
-    addHours(publishedAt, hourOffset).getUTCDay(),
+    addHours(startTime, hourOffset).getUTCDay(),
   );
   return calculateMean(
     weekdays.map((weekday) => Number(weekday === SATURDAY || weekday === SUNDAY)),

@@ -5,7 +5,7 @@ import { buildRationale } from './rationale.js';
 const SIGNALS: ImpactSignals = {
   lastDayVolatility: 0.06,
   lastWeekVolatility: 0.06,
-  weekendShare: 1,
+  weekendShareChange: 1,
   sentimentScore: -0.8,
   eventType: 'exploit',
   sourceCount: 5,
@@ -25,12 +25,12 @@ describe('buildRationale', () => {
     const model = buildModel({
       'event:exploit': [-1, 0, 0],
       sourceCount: [-0.3, 0, 0],
-      weekendShare: [0.4, 0, 0],
+      weekendShareChange: [0.4, 0, 0],
       lastWeekVolatility: [-0.2, 0, 0],
     });
 
     expect(buildRationale(model, SIGNALS, 'ETH')).toBe(
-      'News of a hack points to a bigger move. Coverage by 5 sources points to a bigger move. Quiet weekend trading points to a slightly smaller move.',
+      'News of a hack points to a bigger move. Coverage by 5 sources points to a bigger move. Quieter weekend trading points to a slightly smaller move.',
     );
   });
 

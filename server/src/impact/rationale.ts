@@ -6,7 +6,6 @@ import {
   IMPACT_FACTORS,
   type ImpactFactor,
   type ImpactSignals,
-  TYPICAL_WEEKEND_SHARE,
 } from './impact-features.js';
 import type { ImpactModel } from './impact-model.js';
 
@@ -92,8 +91,7 @@ function describeFactors(signals: ImpactSignals, coinSymbol: string): Record<Imp
   const tone = getSentimentLabel(signals.sentimentScore).replace('_', ' ');
   return {
     volatility: `${coin} has been moving about ${dailyMovePct}% a day, which`,
-    timing:
-      signals.weekendShare > TYPICAL_WEEKEND_SHARE ? 'Quiet weekend trading' : 'Weekday trading',
+    timing: signals.weekendShareChange > 0 ? 'Quieter weekend trading' : 'The end of the weekend',
     sentiment: `The ${tone} headline`,
     event: EVENT_SUBJECTS[signals.eventType],
     sources: `Coverage by ${signals.sourceCount} sources`,

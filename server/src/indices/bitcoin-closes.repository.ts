@@ -1,12 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { type SQL, sql } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../database/database.js';
+import { BITCOIN_ID } from '../prices/history/history-rules.js';
 import { selectPriceAt } from '../prices/price-at.js';
 import type { cycleIndexReadings, fearGreedReadings } from './indices.tables.js';
 import { getClosesBefore, type PriceSeries } from './price-series.js';
 import { getUtcDateDaysAgo } from './utc-dates.js';
-
-const BITCOIN_ID = 'bitcoin';
 
 interface DailyIndex {
   table: typeof fearGreedReadings | typeof cycleIndexReadings;
