@@ -1,5 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { EventEmitter2 } from '@nestjs/event-emitter';
+import type { AppConfig } from '../config/app-config.js';
+import { InjectConfig } from '../config/config.module.js';
 import { JobRegistry } from '../jobs/job-registry.js';
 import { BitcoinClosesRepository } from './bitcoin-closes.repository.js';
 import { MIN_SENTIMENT_STORY_COUNT } from './coin-sentiment.query.js';
@@ -17,6 +19,7 @@ const JOB_INTERVAL_MS = 5000;
 @Injectable()
 export class FearGreedService implements OnModuleInit {
   constructor(
+    @InjectConfig() private readonly config: AppConfig,
     private readonly readings: ReadingsRepository,
     private readonly bitcoinCloses: BitcoinClosesRepository,
     private readonly sentiment: SentimentRepository,
@@ -51,7 +54,7 @@ export class FearGreedService implements OnModuleInit {
       historyDays: HISTORY_DAYS,
       windowDays: FEAR_GREED_WINDOW_DAYS,
     });
-    if (days.length === 0) {
+    if (days.length === 0 || !(await this.isNewsComplete())) {
       return;
     }
     const rows: FearGreedRow[] = [];
@@ -63,6 +66,13 @@ export class FearGreedService implements OnModuleInit {
     if (rows.at(-1)?.date === getUtcDateDaysAgo(0)) {
       await this.events.emitAsync(FEAR_GREED_COMPUTED);
     }
+  }
+
+  /** After a boot, prices can arrive before the stories of the previous day. */
+  private async isNewsComplete(): Promise<boolean> {
+    const startOfToday = new Date(getUtcDateDaysAgo(0));
+    const polledFeedCount = await this.sentiment.countFeedsPolledUntil(startOfToday);
+    return polledFeedCount >= new Set(this.config.NEWS_FEED_URLS).size;
   }
 
   private async getMeanSentimentBefore(date: string): Promise<number | null> {

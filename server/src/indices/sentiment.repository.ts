@@ -4,6 +4,7 @@ import { and, avg, count, eq, gte, lt, lte, type SQL, sql } from 'drizzle-orm';
 import { coins } from '../coins/coins.tables.js';
 import { type Database, InjectDatabase } from '../database/database.js';
 import { getOnlyRow } from '../database/rows.js';
+import { feedStates } from '../stories/feeds/feeds.tables.js';
 import { stories } from '../stories/stories.tables.js';
 import { selectCoinSentiment, SENTIMENT_WINDOW_HOURS } from './coin-sentiment.query.js';
 
@@ -40,6 +41,11 @@ export class SentimentRepository {
       .from(stories)
       .where(and(gte(stories.publishedAt, windowStart), lt(stories.publishedAt, time)));
     return getOnlyRow(rows);
+  }
+
+  /** Counts the feeds that have been polled and have no poll outstanding from before `time`. */
+  async countFeedsPolledUntil(time: Date): Promise<number> {
+    return this.database.$count(feedStates, gte(feedStates.nextPollAt, time));
   }
 
   private listCoinSentiment(coinFilter: SQL, time: Date): Promise<CoinSentimentRow[]> {
