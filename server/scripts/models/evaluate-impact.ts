@@ -1,16 +1,11 @@
 import { getDirection, getMagnitude } from '../../src/impact/impact-bands.js';
 import { buildFeatures } from '../../src/impact/impact-features.js';
-import {
-  classifyImpact,
-  classifyMagnitude,
-  type ImpactModel,
-  MAGNITUDES,
-} from '../../src/impact/impact-model.js';
+import { classifyImpact, predictSize } from '../../src/impact/impact-model.js';
 import { calculateMean } from '../../src/indices/statistics.js';
-import { type LinearModel, predictProbabilities } from '../../src/stories/curation/linear-model.js';
+import type { LinearModel } from '../../src/stories/curation/linear-model.js';
 import { calculateCalibrationError } from './forecast-metrics.js';
 import { type ImpactSample, readImpactSamples } from './impact-samples.js';
-import { trainImpactModel, trainMagnitudeModel } from './impact-training.js';
+import { trainImpactModel } from './impact-training.js';
 
 const FOLD_START_DATES = [
   '2022-01-01',
@@ -24,7 +19,7 @@ const FOLD_START_DATES = [
 /** The models trained on the Bitcoin outcomes that were known before `startsAt`. */
 interface Fold {
   startsAt: Date;
-  model: ImpactModel;
+  model: LinearModel;
   volatilityModel: LinearModel;
   noNewsModel: LinearModel;
 }
@@ -48,8 +43,8 @@ function trainFold(samples: ImpactSample[], startsAt: Date): Fold {
   return {
     startsAt,
     model: trainImpactModel(knownSamples),
-    volatilityModel: trainMagnitudeModel(knownSamples, ['volatility']),
-    noNewsModel: trainMagnitudeModel(knownSamples, ['volatility', 'timing']),
+    volatilityModel: trainImpactModel(knownSamples, ['volatility']),
+    noNewsModel: trainImpactModel(knownSamples, ['volatility', 'timing']),
   };
 }
 
@@ -63,7 +58,7 @@ function reportCoin(coinSymbol: string, allSamples: ImpactSample[], folds: Fold[
     `  ${coinSymbol}, ${samples.length} headlines`,
     `    direction: ${reportDirection(samples)}`,
     `      commonest outcome: ${reportCommonestOutcome(changes.map(getDirection))}`,
-    `    magnitude: ${reportMagnitude(samples, (fold) => fold.model.magnitude)}`,
+    `    magnitude: ${reportMagnitude(samples, (fold) => fold.model)}`,
     `      volatility alone: ${reportMagnitude(samples, (fold) => fold.volatilityModel)}`,
     `      volatility and weekend: ${reportMagnitude(samples, (fold) => fold.noNewsModel)}`,
     `      commonest outcome: ${reportCommonestOutcome(changes.map(getMagnitude))}`,
@@ -72,26 +67,31 @@ function reportCoin(coinSymbol: string, allSamples: ImpactSample[], folds: Fold[
 
 function reportDirection(samples: TestSample[]): string {
   const forecasts = samples.map(({ fold, signals, changePct }) => {
-    const { direction, confidence } = classifyImpact(fold.model, buildFeatures(signals));
-    return { confidence, isHit: direction === getDirection(changePct) };
+    const { direction, confidence } = classifyImpact(fold.model, signals);
+    const outcome = getDirection(changePct);
+    const hasSides = direction !== 'flat' && outcome !== 'flat';
+    return { confidence, hasSides, isHit: direction === outcome };
   });
-  const hitRate = formatHitRate(forecasts.map((forecast) => forecast.isHit));
-  return `${hitRate}, calibration error ${calculateCalibrationError(forecasts).toFixed(3)}`;
+  const sideHits = forecasts.filter(({ hasSides }) => hasSides).map(({ isHit }) => isHit);
+  return [
+    formatHitRate(forecasts.map(({ isHit }) => isHit)),
+    `calibration error ${calculateCalibrationError(forecasts).toFixed(3)}`,
+    `up against down ${formatHitRate(sideHits)} of ${sideHits.length}`,
+  ].join(', ');
 }
 
 function reportMagnitude(samples: TestSample[], getModel: (fold: Fold) => LinearModel): string {
   const forecasts = samples.map(({ fold, signals, changePct }) => {
-    const features = buildFeatures(signals);
+    const model = getModel(fold);
     const outcome = getMagnitude(changePct);
-    const probabilities = predictProbabilities(getModel(fold), features);
     return {
-      isHit: classifyMagnitude(getModel(fold), features) === outcome,
-      logLoss: -Math.log(probabilities[MAGNITUDES.indexOf(outcome)] ?? 0),
+      isHit: classifyImpact(model, signals).magnitude === outcome,
+      logLoss: -Math.log(predictSize(model, buildFeatures(signals))[outcome]),
     };
   });
-  const hitRate = formatHitRate(forecasts.map((forecast) => forecast.isHit));
-  const logLoss = calculateMean(forecasts.map((forecast) => forecast.logLoss));
-  return `${hitRate}, log loss ${logLoss.toFixed(3)}`;
+  const hitRate = formatHitRate(forecasts.map(({ isHit }) => isHit));
+  const meanLogLoss = calculateMean(forecasts.map(({ logLoss }) => logLoss));
+  return `${hitRate}, log loss ${meanLogLoss.toFixed(3)}`;
 }
 
 function reportCommonestOutcome(outcomes: string[]): string {

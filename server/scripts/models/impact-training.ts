@@ -4,35 +4,23 @@ import {
   IMPACT_FACTORS,
   type ImpactFactor,
 } from '../../src/impact/impact-features.js';
-import { DIRECTIONS, type ImpactModel, MAGNITUDES } from '../../src/impact/impact-model.js';
+import { SIZE_CLASSES } from '../../src/impact/impact-model.js';
 import type { LinearModel } from '../../src/stories/curation/linear-model.js';
 import type { ImpactSample } from './impact-samples.js';
 import { trainLogisticRegression } from './logistic-regression.js';
 
-const TRAINING_OPTIONS = { classCount: 3, l2Penalty: 0.003, iterationCount: 50 };
+const TRAINING_OPTIONS = { classCount: SIZE_CLASSES.length, l2Penalty: 0.01, iterationCount: 50 };
 
-export function trainImpactModel(samples: ImpactSample[]): ImpactModel {
-  return {
-    direction: trainDirectionModel(samples),
-    magnitude: trainMagnitudeModel(samples, IMPACT_FACTORS),
-  };
-}
-
-export function trainMagnitudeModel(
+export function trainImpactModel(
   samples: ImpactSample[],
-  factors: readonly ImpactFactor[],
+  factors: readonly ImpactFactor[] = IMPACT_FACTORS,
 ): LinearModel {
-  const examples = samples.map(({ signals, changePct }) => ({
-    features: buildFeatures(signals, factors),
-    classIndex: MAGNITUDES.indexOf(getMagnitude(changePct)),
-  }));
-  return trainLogisticRegression(examples, TRAINING_OPTIONS);
-}
-
-function trainDirectionModel(samples: ImpactSample[]): LinearModel {
-  const examples = samples.map(({ signals, changePct }) => ({
-    features: buildFeatures(signals),
-    classIndex: DIRECTIONS.indexOf(getDirection(changePct)),
-  }));
+  const examples = samples.map(({ signals, changePct }) => {
+    const sizeClass = getDirection(changePct) === 'flat' ? 'flat' : getMagnitude(changePct);
+    return {
+      features: buildFeatures(signals, factors),
+      classIndex: SIZE_CLASSES.indexOf(sizeClass),
+    };
+  });
   return trainLogisticRegression(examples, TRAINING_OPTIONS);
 }

@@ -1,5 +1,5 @@
 import { addHours, subHours } from 'date-fns';
-import { calculateMean, calculateVolatility } from '../indices/statistics.js';
+import { calculateLogReturns, calculateMean } from '../indices/statistics.js';
 import { classifyEvent, type EventType } from '../stories/curation/event-type.js';
 import type { Features } from '../stories/curation/linear-model.js';
 import type { ImpactInput } from './impact-predictor.js';
@@ -7,7 +7,7 @@ import type { ImpactInput } from './impact-predictor.js';
 export const HORIZON_HOURS = 24;
 
 /** At this volatility the features are 0, which is the reference that the rationale compares with. */
-const TYPICAL_DAILY_VOLATILITY = 0.03;
+const TYPICAL_DAILY_VOLATILITY = 0.02;
 
 /** Keeps the logarithm finite when the price is constant. */
 const MIN_DAILY_VOLATILITY = 0.001;
@@ -50,8 +50,9 @@ export function buildFeatures(
 ): Features {
   const featuresByFactor: Record<ImpactFactor, Record<string, number>> = {
     volatility: {
-      lastDayVolatility: Math.log(signals.lastDayVolatility / TYPICAL_DAILY_VOLATILITY),
-      lastWeekVolatility: Math.log(signals.lastWeekVolatility / TYPICAL_DAILY_VOLATILITY),
+      lastDayVolatility: Math.log2(signals.lastDayVolatility / TYPICAL_DAILY_VOLATILITY),
+      lastWeekVolatility: Math.log2(signals.lastWeekVolatility / TYPICAL_DAILY_VOLATILITY),
+      excessVolatility: signals.lastWeekVolatility / TYPICAL_DAILY_VOLATILITY - 1,
     },
     timing: { weekendShareChange: signals.weekendShareChange },
     sentiment: {
@@ -64,9 +65,10 @@ export function buildFeatures(
   return new Map(factors.flatMap((factor) => Object.entries(featuresByFactor[factor])));
 }
 
+/** Uses the mean absolute return, which one outlier distorts less than the standard deviation. */
 function calculateDailyVolatility(hourlyPrices: number[]): number {
-  const dailyVolatility = calculateVolatility(hourlyPrices) * Math.sqrt(HORIZON_HOURS);
-  return Math.max(dailyVolatility, MIN_DAILY_VOLATILITY);
+  const hourlyVolatility = calculateMean(calculateLogReturns(hourlyPrices).map(Math.abs));
+  return Math.max(hourlyVolatility * Math.sqrt(HORIZON_HOURS), MIN_DAILY_VOLATILITY);
 }
 
 /** Returns the share of the 24 hours from `startTime` that falls on a UTC Saturday or Sunday. */

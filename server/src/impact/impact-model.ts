@@ -3,37 +3,40 @@ import {
   type LinearModel,
   predictProbabilities,
 } from '../stories/curation/linear-model.js';
-import { type ImpactMagnitude, impactMagnitudeEnum } from '../stories/stories.tables.js';
-import { type ImpactDirection, impactDirectionEnum } from './impact.tables.js';
+import type { ImpactMagnitude } from '../stories/stories.tables.js';
+import { buildFeatures, type ImpactSignals } from './impact-features.js';
+import type { ImpactEstimate } from './impact.schemas.js';
 
-// Both lists are in the order of their model's class indexes.
-export const DIRECTIONS = impactDirectionEnum.enumValues;
-export const MAGNITUDES = impactMagnitudeEnum.enumValues;
+/** In the order of the model's class indexes. `flat` is split off from the `low` magnitude. */
+export const SIZE_CLASSES = ['flat', 'low', 'medium', 'high'] as const;
 
-export interface ImpactModel {
-  direction: LinearModel;
-  magnitude: LinearModel;
+/** `low` includes `flat`, so the three magnitudes sum to 1. */
+type SizeProbabilities = Record<'flat' | ImpactMagnitude, number>;
+
+export function predictSize(model: LinearModel, features: Features): SizeProbabilities {
+  const [flat = 0, low = 0, medium = 0, high = 0] = predictProbabilities(model, features);
+  return { flat, low: flat + low, medium, high };
 }
 
-export interface ImpactClassification {
-  direction: ImpactDirection;
-  magnitude: ImpactMagnitude;
-  /** The probability of `direction`. */
-  confidence: number;
-}
-
-export function classifyImpact(model: ImpactModel, features: Features): ImpactClassification {
-  const magnitude = classifyMagnitude(model.magnitude, features);
-  const [up = 0, down = 0, flat = 0] = predictProbabilities(model.direction, features);
-  // A flat change lies inside the low band, so it would contradict any other magnitude.
-  if (magnitude === 'low' && flat >= Math.max(up, down)) {
-    return { direction: 'flat', magnitude, confidence: flat };
+/**
+ * No feature predicted the sign of a move better than chance. So `up` and `down` get equal
+ * probabilities, and the headline's sentiment only breaks the tie.
+ */
+export function classifyImpact(
+  model: LinearModel,
+  signals: ImpactSignals,
+): Omit<ImpactEstimate, 'rationale'> {
+  const probabilities = predictSize(model, buildFeatures(signals));
+  const magnitude = getLikeliestMagnitude(probabilities);
+  const sideProbability = (1 - probabilities.flat) / 2;
+  if (magnitude === 'low' && probabilities.flat >= sideProbability) {
+    return { direction: 'flat', magnitude, confidence: probabilities.flat };
   }
-  return { direction: up >= down ? 'up' : 'down', magnitude, confidence: Math.max(up, down) };
+  const direction = signals.sentimentScore < 0 ? 'down' : 'up';
+  return { direction, magnitude, confidence: sideProbability };
 }
 
-export function classifyMagnitude(model: LinearModel, features: Features): ImpactMagnitude {
-  const [low = 0, medium = 0, high = 0] = predictProbabilities(model, features);
+function getLikeliestMagnitude({ low, medium, high }: SizeProbabilities): ImpactMagnitude {
   if (low >= Math.max(medium, high)) {
     return 'low';
   }

@@ -1,5 +1,5 @@
 import type { EventType } from '../stories/curation/event-type.js';
-import { type Features, predictProbabilities } from '../stories/curation/linear-model.js';
+import type { LinearModel } from '../stories/curation/linear-model.js';
 import { getSentimentLabel } from '../stories/curation/sentiment.js';
 import {
   buildFeatures,
@@ -7,9 +7,9 @@ import {
   type ImpactFactor,
   type ImpactSignals,
 } from './impact-features.js';
-import type { ImpactModel } from './impact-model.js';
+import { classifyImpact, predictSize } from './impact-model.js';
 
-const MAX_FACTOR_COUNT = 3;
+const MAX_FACTOR_COUNT = 2;
 const MAX_SYMBOL_LENGTH = 12;
 
 // Both are shifts in probability.
@@ -36,64 +36,69 @@ const EVENT_SUBJECTS: Record<EventType, string> = {
 
 interface Effect {
   factor: ImpactFactor;
+  /** How much the factor adds to the probability of a magnitude above low. */
   shift: number;
-  predicate: string;
 }
 
 /** Describes the factors that moved the model's probabilities most, strongest first. */
 export function buildRationale(
-  model: ImpactModel,
+  model: LinearModel,
   signals: ImpactSignals,
   coinSymbol: string,
 ): string {
-  const effects = IMPACT_FACTORS.map((factor) => measureEffect(model, signals, factor))
-    .filter(({ shift }) => shift >= MIN_MENTIONED_SHIFT)
-    .toSorted((left, right) => right.shift - left.shift)
-    .slice(0, MAX_FACTOR_COUNT);
+  const effects = listStrongestEffects(model, signals);
   const subjects = describeFactors(signals, coinSymbol);
-  const sentences = effects.map(({ factor, predicate }) => `${subjects[factor]} ${predicate}.`);
-  if (!effects.some(({ factor }) => NEWS_FACTORS.includes(factor))) {
+  const sentences = effects.map(
+    ({ factor, shift }) => `${subjects[factor]} points to ${describeSize(shift)} move.`,
+  );
+  if (classifyImpact(model, signals).direction !== 'flat') {
+    sentences.push(describeSide(signals.sentimentScore));
+  } else if (!effects.some(({ factor }) => NEWS_FACTORS.includes(factor))) {
     sentences.push(NO_NEWS_EFFECT_SENTENCE);
   }
   return sentences.join(' ');
 }
 
-/** Compares the model's output with and without the features of `factor`. */
-function measureEffect(model: ImpactModel, signals: ImpactSignals, factor: ImpactFactor): Effect {
-  const otherFactors = IMPACT_FACTORS.filter((other) => other !== factor);
-  const withFactor = summarizeProbabilities(model, buildFeatures(signals));
-  const withoutFactor = summarizeProbabilities(model, buildFeatures(signals, otherFactors));
-  const sizeShift = withFactor.aboveLow - withoutFactor.aboveLow;
-  const directionShift = withFactor.upMargin - withoutFactor.upMargin;
-
-  const shift = Math.max(Math.abs(sizeShift), Math.abs(directionShift));
-  const qualifier = shift < MIN_STRONG_SHIFT ? 'slightly ' : '';
-  if (Math.abs(directionShift) > Math.abs(sizeShift)) {
-    const move = directionShift > 0 ? 'rise' : 'fall';
-    return { factor, shift, predicate: `makes a ${move} ${qualifier}more likely` };
-  }
-  const size = sizeShift > 0 ? 'bigger' : 'smaller';
-  return { factor, shift, predicate: `points to a ${qualifier}${size} move` };
-}
-
-function summarizeProbabilities(
-  model: ImpactModel,
-  features: Features,
-): { aboveLow: number; upMargin: number } {
-  const [low = 0] = predictProbabilities(model.magnitude, features);
-  const [up = 0, down = 0] = predictProbabilities(model.direction, features);
-  return { aboveLow: 1 - low, upMargin: up - down };
+/** Compares the model's output with and without each factor. The default is the volatility. */
+function listStrongestEffects(model: LinearModel, signals: ImpactSignals): Effect[] {
+  const lowProbability = predictSize(model, buildFeatures(signals)).low;
+  const effects = IMPACT_FACTORS.map((factor) => {
+    const otherFactors = IMPACT_FACTORS.filter((other) => other !== factor);
+    const withoutFactor = predictSize(model, buildFeatures(signals, otherFactors));
+    return { factor, shift: withoutFactor.low - lowProbability };
+  });
+  const strongestEffects = effects
+    .filter(({ shift }) => Math.abs(shift) >= MIN_MENTIONED_SHIFT)
+    .toSorted((left, right) => Math.abs(right.shift) - Math.abs(left.shift))
+    .slice(0, MAX_FACTOR_COUNT);
+  return strongestEffects.length > 0 ? strongestEffects : [{ factor: 'volatility', shift: 0 }];
 }
 
 function describeFactors(signals: ImpactSignals, coinSymbol: string): Record<ImpactFactor, string> {
   const coin = coinSymbol.length <= MAX_SYMBOL_LENGTH ? coinSymbol : 'This coin';
-  const dailyMovePct = (100 * signals.lastWeekVolatility).toFixed(1);
-  const tone = getSentimentLabel(signals.sentimentScore).replace('_', ' ');
+  const dailyVolatility = Math.sqrt(signals.lastDayVolatility * signals.lastWeekVolatility);
   return {
-    volatility: `${coin} has been moving about ${dailyMovePct}% a day, which`,
+    volatility: `${coin} has been moving about ${(100 * dailyVolatility).toFixed(1)}% a day, which`,
     timing: signals.weekendShareChange > 0 ? 'Quieter weekend trading' : 'The end of the weekend',
-    sentiment: `The ${tone} headline`,
+    sentiment: 'The tone of the story',
     event: EVENT_SUBJECTS[signals.eventType],
     sources: `Coverage by ${signals.sourceCount} sources`,
   };
+}
+
+function describeSize(shift: number): string {
+  if (shift === 0) {
+    return 'an ordinary';
+  }
+  const size = shift > 0 ? 'bigger' : 'smaller';
+  return Math.abs(shift) < MIN_STRONG_SHIFT ? `a slightly ${size}` : `a ${size}`;
+}
+
+function describeSide(sentimentScore: number): string {
+  if (getSentimentLabel(sentimentScore) === 'neutral') {
+    return 'It could go either way.';
+  }
+  return sentimentScore > 0
+    ? 'The bullish headline hints at a rise, but it could go either way.'
+    : 'The bearish headline hints at a fall, but it could go either way.';
 }

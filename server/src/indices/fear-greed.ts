@@ -1,4 +1,4 @@
-import { calculateMean, calculateVolatility } from './statistics.js';
+import { calculateLogReturns, calculateMean } from './statistics.js';
 
 export const FEAR_GREED_LABELS = [
   'extreme_fear',
@@ -47,8 +47,7 @@ export function calculateFearGreed(
   closes: number[],
   meanSentiment: number | null,
 ): FearGreedScores {
-  const recentCloses = closes.slice(-(VOLATILITY_WINDOW_DAYS + 1));
-  const dailyVolatility = Math.max(calculateVolatility(recentCloses), MIN_DAILY_VOLATILITY);
+  const dailyVolatility = calculateDailyVolatility(closes);
   const momentum = scoreMomentum(closes, dailyVolatility);
   const volatility = scaleToScore(dailyVolatility, VOLATILITY_SCALE);
   const pricePart = MOMENTUM_SHARE * momentum + VOLATILITY_SHARE * volatility;
@@ -73,6 +72,12 @@ export function getFearGreedLabel(value: number): FearGreedLabel {
     return 'neutral';
   }
   return value <= 75 ? 'greed' : 'extreme_greed';
+}
+
+function calculateDailyVolatility(closes: number[]): number {
+  const logReturns = calculateLogReturns(closes).slice(-VOLATILITY_WINDOW_DAYS);
+  const rootMeanSquare = Math.sqrt(calculateMean(logReturns.map((logReturn) => logReturn ** 2)));
+  return Math.max(rootMeanSquare, MIN_DAILY_VOLATILITY);
 }
 
 function scoreMomentum(closes: number[], dailyVolatility: number): number {

@@ -2,11 +2,10 @@ export function calculateMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-/** Returns the root mean square of the log returns between consecutive `prices`. */
-export function calculateVolatility(prices: number[]): number {
-  const squaredReturns = prices.flatMap((price, index) => {
+/** Returns the log return between each two consecutive `prices`. */
+export function calculateLogReturns(prices: number[]): number[] {
+  return prices.flatMap((price, index) => {
     const previousPrice = prices[index - 1];
-    return previousPrice === undefined ? [] : [Math.log(price / previousPrice) ** 2];
+    return previousPrice === undefined ? [] : Math.log(price / previousPrice);
   });
-  return Math.sqrt(calculateMean(squaredReturns));
 }
