@@ -99,6 +99,17 @@ describe('GET /stories', () => {
     expect(await listStoryTitles(app, { timeframe })).toEqual(['Inside']);
   });
 
+  it('needs all of a common last word after a rare one', async () => {
+    const publishedAt = new Date('2026-01-01T00:00:00Z');
+    await insertStories(app, 100, { title: 'Exchange news' });
+    await insertStory(app, { title: 'Monero exchanges', publishedAt });
+    await insertStory(app, { title: 'Monero exploit', publishedAt });
+
+    const titles = await listStoryTitles(app, { q: 'monero exchange', limit: 4 });
+
+    expect(titles).toEqual(['Monero exchanges']);
+  });
+
   it('ignores empty lists and blank search text', async () => {
     await insertStory(app, { title: 'Rally' });
 

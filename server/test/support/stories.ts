@@ -49,12 +49,12 @@ export async function insertStory(app: TestApp, overrides: StoryOverrides = {}) 
   return story;
 }
 
-/** Inserts untagged stories without source rows, all published now. */
-export async function insertStories(app: TestApp, storyCount: number) {
+/** Inserts copies of one story, without rows for its sources or coins. */
+export async function insertStories(app: TestApp, storyCount: number, overrides?: StoryOverrides) {
   if (storyCount > 0) {
     await app.database
       .insert(stories)
-      .values(Array.from({ length: storyCount }, () => buildStory()));
+      .values(Array.from({ length: storyCount }, () => buildStory(overrides)));
   }
 }
 

@@ -9,7 +9,7 @@ import { extractSearchTerms } from './search-terms.js';
 /** More than the weeks that a story is kept for, and short enough to repeat in every lexeme. */
 const WEEK_CYCLE_LENGTH = 100;
 /** A prefix this short matches too many words even in one week, so it is a lexeme of its own. */
-const STORED_PREFIX_LENGTHS = [1, 2];
+export const MAX_STORED_PREFIX_LENGTH = 2;
 const WEEK_PLACEHOLDER = '#';
 
 /** A lexeme is the week, one of these markers and a value, such as `75cbitcoin`. */
@@ -21,7 +21,10 @@ type IndexedColumns = Pick<StoryRow, 'publishedAt' | 'coinIds' | 'sourceNames' |
 /** Returns the `tsvector` literal that indexes `story` by its columns and the words of `texts`. */
 export function buildSearchVector(story: IndexedColumns, texts: string[]): string {
   const terms = texts.flatMap(extractSearchTerms);
-  const prefixes = terms.flatMap((term) => STORED_PREFIX_LENGTHS.map((end) => term.slice(0, end)));
+  const prefixes = terms.flatMap((term) => [
+    term.slice(0, 1),
+    term.slice(0, MAX_STORED_PREFIX_LENGTH),
+  ]);
   const keys = new Set([
     ...terms.map((term) => formatKey('word', term)),
     ...prefixes.map((prefix) => formatKey('prefix', prefix)),
@@ -44,7 +47,7 @@ export function matchWords(text: string, week: SQL): SQL {
     if (index < terms.length - 1) {
       return formatKey('word', term);
     }
-    const isStoredPrefix = STORED_PREFIX_LENGTHS.includes(term.length);
+    const isStoredPrefix = term.length <= MAX_STORED_PREFIX_LENGTH;
     return isStoredPrefix ? formatKey('prefix', term) : `${formatKey('word', term)}:*`;
   });
   return matchKeys(keys, '&', week);

@@ -19,7 +19,7 @@ const SENTIMENT_LABELS: Record<SentimentSide, StoryRow['sentimentLabel'][]> = {
 };
 
 /** The index costs more with each coin, while testing rows costs less because more of them match. */
-const MAX_INDEXED_COIN_COUNT = 120;
+const MAX_INDEXED_COIN_COUNT = { alone: 120, combined: 40 };
 
 export function matchTimeRange({ timeframe, from, to, cursor }: StoryPageQuery): SQL {
   const condition = and(
@@ -40,7 +40,8 @@ export function matchContent(filter: StoryFilter, week: SQL): SQL {
     minImpact && matchMinImpact(minImpact),
     sources.length > 0 ? arrayOverlaps(stories.sourceNames, sources) : undefined,
     coinIds.length > 0 ? matchAnyCoin(coinIds) : undefined,
-    q ? matchWords(q, week) : undefined,
+    // `IS TRUE` keeps this test out of the index scan.
+    q ? sql`(${matchWords(q, week)}) IS TRUE` : undefined,
   );
   return condition ?? sql`true`;
 }
@@ -49,17 +50,20 @@ export function matchContent(filter: StoryFilter, week: SQL): SQL {
 export function matchCandidates(filter: StoryFilter, week: SQL): SQL {
   const { coinIds = [], sources = [], q } = filter;
   const labels = getSentimentLabels(filter);
-  const usesCoinLexemes = coinIds.length > 0 && coinIds.length <= MAX_INDEXED_COIN_COUNT;
-  const condition = and(
+  const otherLexemes = and(
     labels.length > 0 ? matchAnyLexeme('label', labels, week) : undefined,
     sources.length > 0 ? matchAnyLexeme('source', sources, week) : undefined,
-    usesCoinLexemes ? matchAnyLexeme('coin', coinIds, week) : undefined,
+    q ? matchWords(q, week) : undefined,
   );
-  if (condition) {
-    return condition;
-  }
-  // Some lexeme must select the week. Search words do, and every story has a label.
-  return q ? sql`true` : matchAnyLexeme('label', sentimentLabelEnum.enumValues, week);
+  const maxCoinCount = otherLexemes
+    ? MAX_INDEXED_COIN_COUNT.combined
+    : MAX_INDEXED_COIN_COUNT.alone;
+  const usesCoinLexemes = coinIds.length > 0 && coinIds.length <= maxCoinCount;
+  const coinLexemes = usesCoinLexemes ? matchAnyLexeme('coin', coinIds, week) : undefined;
+  // Some lexeme must select the week, and every story has a label.
+  return (
+    and(otherLexemes, coinLexemes) ?? matchAnyLexeme('label', sentimentLabelEnum.enumValues, week)
+  );
 }
 
 function getSentimentLabels({ sentiment = [] }: StoryFilter): StoryRow['sentimentLabel'][] {

@@ -1,15 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import { desc, max, min, type SQL, sql } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../../database/database.js';
-import type { StoryPageQuery } from '../stories.schemas.js';
+import type { StoryFilter, StoryPageQuery } from '../stories.schemas.js';
 import { stories } from '../stories.tables.js';
-import { selectEpochWeek } from './search-vector.js';
+import { extractSearchTerms } from './search-terms.js';
+import { MAX_STORED_PREFIX_LENGTH, selectEpochWeek } from './search-vector.js';
 import { matchCandidates, matchContent, matchTimeRange } from './story-conditions.js';
 
 const NEWEST_FIRST = sql`${desc(stories.publishedAt)}, ${desc(stories.id)}`;
 
 /** How many stories are tested in time order for each one that a query asks for. */
 const SCANNED_STORIES_PER_MATCH = 20;
+const PREFIX_SAMPLE_SIZE = 300;
+const COMMON_PREFIX_MATCH_COUNT = 10;
 
 /**
  * A common filter is fastest when stories are tested in time order, and a rare one through the
@@ -26,7 +29,29 @@ export class StorySearchRepository {
     const storyIds = await this.scanNewestStories(query, scanLimit);
     const isComplete =
       storyIds.length === query.limit || !(await this.hasStoryAt(query, scanLimit));
-    return isComplete ? storyIds : this.searchWeekByWeek(query);
+    if (isComplete) {
+      return storyIds;
+    }
+    const candidateText = query.q && (await this.shortenCommonPrefix(query.q));
+    return this.searchWeekByWeek(query, { ...query, q: candidateText });
+  }
+
+  /**
+   * The index reads every match of a long prefix, however rare the other words are. A last word
+   * that is common is therefore cut to a stored prefix, which the index can skip through.
+   */
+  private async shortenCommonPrefix(text: string): Promise<string> {
+    const terms = extractSearchTerms(text);
+    const lastTerm = terms.at(-1) ?? '';
+    if (lastTerm.length <= MAX_STORED_PREFIX_LENGTH) {
+      return text;
+    }
+    const sampleQuery = { q: lastTerm, limit: COMMON_PREFIX_MATCH_COUNT };
+    const storyIds = await this.scanNewestStories(sampleQuery, PREFIX_SAMPLE_SIZE);
+    if (storyIds.length < COMMON_PREFIX_MATCH_COUNT) {
+      return text;
+    }
+    return terms.with(-1, lastTerm.slice(0, MAX_STORED_PREFIX_LENGTH)).join(' ');
   }
 
   private scanNewestStories(query: StoryPageQuery, scanLimit: number): Promise<string[]> {
@@ -49,7 +74,7 @@ export class StorySearchRepository {
   }
 
   /** Stops at the week that fills the limit. `OFFSET 0` hides the time index from the planner. */
-  private searchWeekByWeek(query: StoryPageQuery): Promise<string[]> {
+  private searchWeekByWeek(query: StoryPageQuery, candidateFilter: StoryFilter): Promise<string[]> {
     const timeRange = matchTimeRange(query);
     const week = sql`weeks.week`;
     return this.selectIds(sql`
@@ -62,7 +87,7 @@ export class StorySearchRepository {
       CROSS JOIN LATERAL (
         SELECT id FROM (
           SELECT id, published_at FROM ${stories}
-          WHERE ${matchCandidates(query, week)} AND ${matchContent(query, week)}
+          WHERE ${matchCandidates(candidateFilter, week)} AND ${matchContent(query, week)}
           OFFSET 0
         ) AS stories
         WHERE ${timeRange}
