@@ -1,0 +1,75 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
+import { t } from 'i18next';
+import { deviceLanguageTag, deviceUses24HourClock } from './device-locale';
+
+/** An ISO 8601 timestamp, epoch milliseconds or a Date. */
+export type Instant = string | number | Date;
+
+const MINUTE_MS = 60_000;
+
+export function formatTime(instant: Instant): string {
+  const hourOptions: Intl.DateTimeFormatOptions = deviceUses24HourClock
+    ? { hour: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric' };
+  return new Date(instant).toLocaleTimeString(deviceLanguageTag, {
+    ...hourOptions,
+    minute: '2-digit',
+  });
+}
+
+/** Formats like `15 Jan 2024`. */
+export function formatDate(instant: Instant): string {
+  return new Date(instant).toLocaleDateString(deviceLanguageTag, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
+}
+
+/** Formats like `Today`, `Yesterday`, `21 Nov` or, in another year, `21 Nov 2025`. */
+export function formatDay(instant: Instant, now: number): string {
+  const dayCount = differenceInCalendarDays(now, instant);
+  if (dayCount === 0) {
+    return t('today');
+  }
+  if (dayCount === 1) {
+    return t('yesterday');
+  }
+  if (!isSameYear(instant, now)) {
+    return formatDate(instant);
+  }
+  return new Date(instant).toLocaleDateString(deviceLanguageTag, {
+    day: 'numeric',
+    month: 'short',
+  });
+}
+
+/** Formats like `Today, 07:12`. */
+export function formatDayAndTime(instant: Instant, now: number): string {
+  return t('dayAndTime', { day: formatDay(instant, now), time: formatTime(instant) });
+}
+
+/** Formats like `07:12`, with the day unless it is today. */
+export function formatRecentTime(instant: Instant, now: number): string {
+  return differenceInCalendarDays(now, instant) === 0
+    ? formatTime(instant)
+    : formatDayAndTime(instant, now);
+}
+
+/** Formats in the largest whole unit, like `58m`, `21h` or `3d`; at least `1m`. */
+export function formatDuration(durationMs: number): string {
+  const minutes = Math.max(1, Math.floor(durationMs / MINUTE_MS));
+  if (minutes < 60) {
+    return t('age.minutes', { count: minutes });
+  }
+  const hours = Math.floor(minutes / 60);
+  return hours < 24
+    ? t('age.hours', { count: hours })
+    : t('age.days', { count: Math.floor(hours / 24) });
+}
+
+export function formatAge(instant: Instant, now: number): string {
+  const ageMs = now - new Date(instant).getTime();
+  return ageMs < MINUTE_MS ? t('age.now') : formatDuration(ageMs);
+}

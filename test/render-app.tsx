@@ -1,0 +1,107 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+import { App } from '@/App';
+import { AdPlaceholder } from '@/components/news/AdPlaceholder';
+import type { PriceTick, StreamServerMessage, User } from '@/services/api/schema';
+import type { Billing } from '@/services/billing/billing';
+import type { IdentityProvider } from '@/services/identity/identity-provider';
+import { asyncTokenStore } from '../dev/fakes/async-token-store';
+import { FakePush } from '../dev/fakes/fake-push';
+import { fakeApi } from './fake-api';
+import { FakeWebSocket } from './fake-web-socket';
+import { resetStores } from './stores';
+
+/** Every method succeeds until a test gives its mock another result. */
+export function createTestServices() {
+  const identityProvider: IdentityProvider = {
+    getAvailableProviders: jest.fn().mockResolvedValue(['apple', 'google']),
+    requestCredential: jest.fn().mockResolvedValue({ idToken: 'id-token' }),
+  };
+  const billing: Billing = {
+    getProducts: jest.fn().mockResolvedValue([
+      { id: 'premium_monthly', period: 'monthly', price: '7.99', currency: 'USD' },
+      { id: 'premium_yearly', period: 'yearly', price: '59.99', currency: 'USD' },
+    ]),
+    purchase: jest.fn().mockResolvedValue({ status: 'purchased', receipt: 'receipt' }),
+    restore: jest.fn().mockResolvedValue(null),
+    getEntitlement: jest.fn().mockResolvedValue(null),
+  };
+  return {
+    apiBaseUrl: fakeApi.url,
+    tokenStore: asyncTokenStore,
+    identityProvider: jest.mocked(identityProvider),
+    billing: jest.mocked(billing),
+    push: new FakePush(),
+    crashReporter: { recordError: jest.fn() },
+    AdSlot: AdPlaceholder,
+  };
+}
+
+interface RenderOptions {
+  /** The deep-link path to open, such as `markets` or `coins/bitcoin`. */
+  path?: string;
+  /** Starts signed in as this user. */
+  user?: User;
+  services?: ReturnType<typeof createTestServices>;
+  children?: ReactNode;
+}
+
+/** Launches the whole app against the fake server, and returns its services. */
+export async function renderApp({
+  path,
+  user,
+  services = createTestServices(),
+  children,
+}: RenderOptions = {}) {
+  if (user) {
+    fakeApi.setResponse('GET /me', user);
+    await services.tokenStore.setItem('session', 'session-token');
+    await AsyncStorage.setItem('session', JSON.stringify({ state: { user }, version: 1 }));
+  }
+  if (path) {
+    services.push.launchMessage = { title: '', message: '', path };
+  }
+  render(<App services={services}>{children}</App>);
+  await screen.findAllByRole('button');
+  return services;
+}
+
+/** Launches the app again with nothing but its device storage. */
+export async function restartApp(options?: RenderOptions) {
+  screen.unmount();
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  resetStores();
+  await AsyncStorage.multiSet(storedEntries.map(([key, value]) => [key, value!]));
+  return renderApp(options);
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function emitStreamMessage(message: StreamServerMessage) {
+  await act(async () => FakeWebSocket.getLatest().receiveMessage(message));
+}
+
+export async function emitPriceTick(tick: Pick<PriceTick, 'id' | 'priceUsd'> & Partial<PriceTick>) {
+  const ticks = [{ change24hPct: '2.5', updatedAt: new Date().toISOString(), ...tick }];
+  await emitStreamMessage({ event: 'prices', data: { ticks } });
+}
+
+export async function changeAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener(state)));
+}
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  // The app runs on real HTTP and timers here, so its updates cannot be wrapped in act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
