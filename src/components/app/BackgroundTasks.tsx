@@ -1,0 +1,9 @@
+import { useConnectivity } from '@/hooks/app/useConnectivity';
+import { useCoinListPolling } from '@/hooks/market/useCoins';
+
+/** Runs the hooks that work for as long as the app does, whichever screen is open. */
+export function BackgroundTasks(): null {
+  useConnectivity();
+  useCoinListPolling();
+  return null;
+}

@@ -1,0 +1,12 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+
+/** Each stack screen hosts its own sheets and dialogs, because a native modal covers the app's root. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Portal.Host>
+      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+    </Portal.Host>
+  );
+}

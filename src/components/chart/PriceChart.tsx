@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import type { PriceHistoryQuery } from '@/hooks/market/usePriceHistory';
+import { UsdChart, type UsdChartProps } from './UsdChart';
+
+interface PriceChartProps extends Omit<UsdChartProps, 'points'> {
+  query: PriceHistoryQuery;
+}
+
+/** The chart of a `usePriceHistory` query, with its loading, backfill and error states. */
+export function PriceChart({ query, ...chartProps }: PriceChartProps): ReactNode {
+  const { t } = useTranslation();
+  const skeleton = (
+    <Skeleton>
+      <SkeletonBlock height={chartProps.height} />
+    </Skeleton>
+  );
+  return (
+    <QueryContent isCompact query={query} skeleton={skeleton}>
+      {({ points, isBackfilling }) => (
+        <>
+          <UsdChart
+            precision="price"
+            points={points}
+            emptyMessage={isBackfilling ? t('chart.backfilling') : undefined}
+            {...chartProps}
+          />
+          {isBackfilling && points.length > 1 && (
+            <Text size="xs" color="textMuted" align="center">
+              {t('chart.backfilling')}
+            </Text>
+          )}
+        </>
+      )}
+    </QueryContent>
+  );
+}

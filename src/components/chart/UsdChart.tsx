@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useDisplayCurrency } from '@/hooks/market/useDisplayCurrency';
+import { getServerNow } from '@/stores/connection-store';
+import { formatDayAndTime } from '@/utils/format-date';
+import { formatMoney, type MoneyFormat } from '@/utils/format-money';
+import type { ChartFormatters } from './ChartCursor';
+import { LineChart, type LineChartProps } from './LineChart';
+
+export interface UsdChartProps
+  extends Omit<LineChartProps, keyof ChartFormatters>, Partial<ChartFormatters> {
+  precision?: MoneyFormat['precision'];
+}
+
+/** A chart of USD values that is labelled in the display currency. */
+export function UsdChart({ precision, ...props }: UsdChartProps): ReactNode {
+  const { currency, convertUsd } = useDisplayCurrency();
+  return (
+    <LineChart
+      formatValue={(value) => formatMoney(convertUsd(value), currency, { precision })}
+      formatTime={(time) => formatDayAndTime(time, getServerNow())}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card whose children are rows, with a divider between each two. */
+export function ListCard({ children }: { children: ReactNode }): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card style={styles.card}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0 },
+});

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import Big, { type BigSource } from 'big.js';
+import { useMemo } from 'react';
+import type { RateTable } from '@/domain/currency';
+import { useRuntime } from '@/hooks/app/useRuntime';
+import type { FiatCurrency, FiatRate } from '@/services/api/schema';
+import { usePreferencesStore } from '@/stores/preferences-store';
+
+const RATES_STALE_TIME_MS = 15 * 60 * 1000;
+const USD_ONLY: FiatRate[] = [{ currency: 'USD', unitsPerUsd: '1' }];
+
+export interface DisplayCurrency {
+  /** The chosen currency, or USD while its rate is unknown. */
+  currency: FiatCurrency;
+  convertUsd: (amountUsd: BigSource) => Big;
+  rates: RateTable;
+  availableCurrencies: FiatCurrency[];
+}
+
+export function useDisplayCurrency(): DisplayCurrency {
+  const { api } = useRuntime();
+  const chosenCurrency = usePreferencesStore((state) => state.displayCurrency);
+  const { data } = useQuery({
+    queryKey: ['fiat-rates'],
+    queryFn: () => api.request('GET /fiat-rates'),
+    staleTime: RATES_STALE_TIME_MS,
+    meta: { isEssential: true },
+  });
+  const fiatRates = data?.items ?? USD_ONLY;
+
+  return useMemo(() => {
+    const rates: RateTable = Object.fromEntries(
+      fiatRates.map((rate) => [rate.currency, rate.unitsPerUsd]),
+    );
+    const chosenRate = rates[chosenCurrency];
+    return {
+      currency: chosenRate === undefined ? 'USD' : chosenCurrency,
+      convertUsd: (amountUsd) => Big(amountUsd).times(chosenRate ?? 1),
+      rates,
+      availableCurrencies: fiatRates.map((rate) => rate.currency),
+    };
+  }, [fiatRates, chosenCurrency]);
+}

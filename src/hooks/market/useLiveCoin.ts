@@ -1,0 +1,37 @@
+import { useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { isPriceDelayed, mergePriceTick } from '@/domain/price';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
+import { useRuntime } from '@/hooks/app/useRuntime';
+import { useServerClock } from '@/hooks/app/useServerClock';
+import type { Coin } from '@/services/api/schema';
+import { useLivePriceStore } from '@/stores/live-price-store';
+
+/** Returns `coins` at their live prices. Only their ticks re-render the caller. Memoize `coins`. */
+export function useLiveCoins(coins: Coin[]): Coin[] {
+  const { stream } = useRuntime();
+  useEffect(() => stream.subscribeToCoins(coins.map((coin) => coin.id)), [stream, coins]);
+  const ticks = useLivePriceStore(
+    useShallow((ticksById) => coins.map((coin) => ticksById[coin.id])),
+  );
+  return useMemo(
+    () => coins.map((coin, index) => mergePriceTick(coin, ticks[index])),
+    [coins, ticks],
+  );
+}
+
+export function useLiveCoin(coin: Coin): Coin;
+export function useLiveCoin(coin: Coin | undefined): Coin | undefined;
+export function useLiveCoin(coin: Coin | undefined): Coin | undefined {
+  const coins = useMemo(() => (coin ? [coin] : []), [coin]);
+  return useLiveCoins(coins)[0];
+}
+
+/** True while offline, and from the moment that the price of `updatedAt` is too old. */
+export function useIsPriceDelayed(updatedAt: string | undefined): boolean {
+  const isOffline = useIsOffline();
+  const isTooOld = useServerClock(
+    (now) => updatedAt !== undefined && isPriceDelayed(updatedAt, now),
+  );
+  return isOffline || isTooOld;
+}

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+
+export function HoldingFormScreen(): ReactNode {
+  return (
+    <Screen>
+      <StackHeader />
+    </Screen>
+  );
+}
