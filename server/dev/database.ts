@@ -30,7 +30,7 @@ export async function dropDatabase(name: string): Promise<void> {
   await runAdminQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
 }
 
-async function runAdminQuery(text: string, values?: unknown[]): Promise<pg.QueryResult> {
+export async function runAdminQuery(text: string, values?: unknown[]): Promise<pg.QueryResult> {
   const connectionString = getDatabaseUrl('postgres');
   const client = new pg.Client({
     connectionString,

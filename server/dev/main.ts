@@ -25,6 +25,11 @@ const DATA_SOURCE_VARIABLES = [
   'ETHEREUM_RPC_URL',
 ];
 
+// --reset starts from an empty database. --sample-data ignores the real sources in .env.
+const { values: flags } = parseArgs({
+  options: { reset: { type: 'boolean' }, 'sample-data': { type: 'boolean' } },
+});
+
 function createFakeDataSources(): FakeUpstream[] {
   const market = new SampleMarket();
   return [new FakeNewsFeeds(), ...createMarketFakes(market), new FakeChains()];
@@ -35,7 +40,6 @@ function createFakeServices(): FakeUpstream[] {
 }
 
 async function prepareDatabase(databaseUrl: string): Promise<void> {
-  const { values: flags } = parseArgs({ options: { reset: { type: 'boolean' } } });
   const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
   if (flags.reset) {
     await dropDatabase(databaseName);
@@ -52,7 +56,8 @@ async function startDevServer(): Promise<void> {
   const { DATABASE_URL, HOST, PORT } = parseConfig(environment);
   await prepareDatabase(DATABASE_URL);
 
-  const hasRealSource = DATA_SOURCE_VARIABLES.some((name) => process.env[name]);
+  const hasRealSource =
+    !flags['sample-data'] && DATA_SOURCE_VARIABLES.some((name) => process.env[name]);
   const impactPredictor = new ControllableImpactPredictor();
   const upstreams = [
     impactPredictor,

@@ -1,0 +1,11 @@
+import '@/styles/unistyles';
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+import { App } from '@/App';
+import { devServices } from './dev-services';
+
+function DevApp(): ReactNode {
+  return <App services={devServices} />;
+}
+
+registerRootComponent(DevApp);
