@@ -9,7 +9,7 @@ export interface TaggedHeadline {
 
 const MIN_SIMILARITY = 0.45;
 /** Unrelated price commentary shares most of its vocabulary. */
-const MIN_PRICE_COMMENTARY_SIMILARITY = 0.7;
+const MIN_PRICE_COMMENTARY_SIMILARITY = 0.55;
 /** About three specific terms. Headlines that share less must be nearly identical. */
 const MIN_SHARED_WEIGHT = 3;
 const MIN_SHORT_TITLE_SIMILARITY = 0.95;
@@ -52,13 +52,13 @@ function getMinSimilarity(first: HeadlineProfile, second: HeadlineProfile): numb
     : MIN_SIMILARITY;
 }
 
-/** The shared weight over the geometric mean of the total weights, from 0 to 1. */
+/** The shared weight over each headline's total weight, averaged, from 0 to 1. */
 function calculateSimilarity(first: HeadlineProfile, second: HeadlineProfile): number {
   let sharedWeight = QUANTITY_WEIGHT * countSharedQuantities(first.quantities, second.quantities);
   for (const [term, weight] of first.termWeights) {
     sharedWeight += Math.min(weight, second.termWeights.get(term) ?? 0);
   }
-  const similarity = sharedWeight / Math.sqrt(first.totalWeight * second.totalWeight);
+  const similarity = (sharedWeight / first.totalWeight + sharedWeight / second.totalWeight) / 2;
   return sharedWeight >= MIN_SHARED_WEIGHT || similarity >= MIN_SHORT_TITLE_SIMILARITY
     ? similarity
     : 0;

@@ -51,7 +51,7 @@ export const COLUMN_PATTERN = compileTerms(`
 `);
 
 export const EXPLOIT_REPORT_PATTERN = compileTerms(`
-  (?<!^|\b(for|from|of|the|to) )(drained|exploited|hacked)(?! out),
+  (?<!^|\\b(for|from|of|the|to) )(drained|exploited|hacked)(?! out),
   (attack(er)?s?|exploit(er)?|hack(er)?s?) (drains?|mints?|steals?),
   (confirms|hit (by|with)|los(es|t)|reports|suffer(ed|s)|victim (of|to)) (\\w+ )*(attack|breach|exploit|hack|heist|theft),
   (lost|stolen) (\\w+ )*in (\\w+ )*(attack|breach|exploit|hack)

@@ -30,16 +30,16 @@ export const SENTIMENT_TERMS = {
     support, tap, tax break, team up, unveil, upgrade
   `),
   funding: parseList(`
-    attract, backing, bet on, fundraise, funding, funding round, invest, investment, raise, round,
+    attract, backing, bet on, funding, funding round, fundraise, invest, investment, raise, round,
     secure, seed, series a, series b, series c, unicorn, valuation, venture
   `),
   optimism: parseList(`
     beat, benefit, best, better, breakthrough, bright, bull, bull run, bullish, confidence,
-    confident, easier, favorable, first, friendly, golden cross, good, great, healthy, help, hope,
-    improve, innovation, interest, milestone, opportunity, optimism, optimistic, popular, positive,
-    potential, profit, profitable, progress, promising, resilient, revenue, robust, safe haven,
-    strength, strong, stronger, success, successful, successfully, thrive, undervalued, victory,
-    welcome, win, won
+    confident, demand, easier, favorable, first, friendly, golden cross, good, great, healthy, help,
+    hope, improve, innovation, interest, milestone, opportunity, optimism, optimistic, popular,
+    positive, potential, praise, profit, profitable, progress, promising, resilient, revenue,
+    robust, safe haven, strength, strong, stronger, success, successful, successfully, thrive, tout,
+    undervalued, victory, welcome, win, won
   `),
   harm: parseList(`
     attack, attacker, bankrupt, bankruptcy, breach, bug, cease, chapter 11, closure, compromise,
@@ -54,27 +54,33 @@ export const SENTIMENT_TERMS = {
   `),
   enforcement: parseList(`
     accuse, allegation, allege, allegedly, arrest, ban, blacklist, cease and desist, censor, charge,
-    class action, convict, crack down, crackdown, detain, enforcement, extradite, extradition, fine,
-    forfeit, guilty, indict, indictment, investigate, investigation, jail, lawsuit, outlaw, penalty,
-    police, prison, probe, prohibit, prosecute, prosecution, prosecutor, raid, reject, rejection,
-    restrict, restriction, revoke, sanction, scrutiny, seize, seizure, sentence, subpoena, sue,
-    sued, suing, tariff, tighten, unlicensed, unregistered, veto, violate, violation, wells notice
+    class action, convict, crack down, crackdown, curb, detain, enforcement, extradite, extradition,
+    fine, forfeit, guilty, indict, indictment, investigate, investigation, jail, lawsuit, limit,
+    outlaw, penalty, police, prison, probe, prohibit, prosecute, prosecution, prosecutor, raid,
+    reject, rejection, restrict, restriction, revoke, sanction, scrutiny, seize, seizure, sentence,
+    stricter, subpoena, sue, sued, suing, tariff, tighten, tighter, tougher, unlicensed,
+    unregistered, veto, violate, violation, wells notice
   `),
   pessimism: parseList(`
     against, alarm, backlash, bad, bear, bear market, bearish, beware, blame, blast, brace, bubble,
     bull trap, caution, chaos, concern, controversial, controversy, critic, criticism, criticize,
-    crypto winter, danger, dangerous, dead, death, delay, disappoint, doom, doubt, downgrade, fear,
-    fud, gloomy, headwind, hurt, kill, miss, negative, nervous, overbought, overvalued, pain, panic,
-    pessimistic, postpone, pressure, problem, rate hike, recession, risk, risky, setback, skeptic,
-    skeptical, slam, spook, stress, struggle, suspect, suspicious, threat, threaten, trouble,
-    turmoil, uncertain, uncertainty, vulnerable, warn, weak, weakness, weigh on, woe, worry, worse,
-    worst, worthless
+    crypto winter, danger, dangerous, dead, death, delay, disappoint, dispute, doom, doubt,
+    downgrade, fear, fud, gloomy, headwind, hurt, kill, miss, mistake, negative, nervous, oppose,
+    overbought, overvalued, pain, panic, pessimistic, postpone, pressure, problem, rate hike,
+    recession, risk, risky, setback, skeptic, skeptical, slam, spook, stress, struggle, suspect,
+    suspicious, threat, threaten, trouble, turmoil, uncertain, uncertainty, vulnerable, warn, weak,
+    weakness, weigh on, woe, worry, worse, worst, worthless
   `),
+  oversight: parseList(`
+    aml, authority, cftc, compliance, court, doj, fatf, fbi, fca, fincen, irs, kyc, oversight,
+    regulate, regulation, regulator, regulatory, rule, sec, tax, watchdog
+  `),
+  magnitude: parseList('billion, billionaire, giant, largest, massive, million, trillion'),
   explainer: parseList(`
-    analysis, beginner, compare, conference, debate, digest, discuss, everything you need, explain,
-    guide, how, interview, market update, need to know, newsletter, opinion, overview, podcast,
-    price analysis, price prediction, recap, review, roundup, this week in, to watch, versus, vs,
-    what, which, who, why
+    analysis, beginner, compare, conference, debate, deep dive, digest, discuss,
+    everything you need, explain, guide, how, interview, market update, need to know, newsletter,
+    opinion, overview, podcast, price analysis, price prediction, recap, review, roundup,
+    this week in, to watch, versus, vs, what, which, who, why
   `),
   unchanged: parseList(`
     consolidate, consolidation, flat, hover, mixed, or, range bound, rangebound, sideways, steady,
