@@ -64,8 +64,8 @@ function hasDifferentSubject(first: HeadlineProfile, second: HeadlineProfile): b
 
 /** Percentages are exempt: most are price reactions, which change from one report to the next. */
 function hasDifferentAmounts(first: HeadlineProfile, second: HeadlineProfile): boolean {
-  const hasCommonUnit = first.quantities.some(({ unit }) =>
-    unit !== 'percent' && second.quantities.some((other) => other.unit === unit),
+  const hasCommonUnit = first.quantities.some(
+    ({ unit }) => unit !== 'percent' && second.quantities.some((other) => other.unit === unit),
   );
   return hasCommonUnit && countSharedQuantities(first.quantities, second.quantities) === 0;
 }
