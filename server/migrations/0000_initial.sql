@@ -365,6 +365,7 @@ CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_i
 CREATE INDEX "entitlements_access_ends_at_index" ON "entitlements" USING btree ("access_ends_at") WHERE is_active;--> statement-breakpoint
 CREATE INDEX "holdings_coin_id_index" ON "holdings" USING btree ("coin_id");--> statement-breakpoint
 CREATE INDEX "impact_predictions_published_at_index" ON "impact_predictions" USING btree ("published_at");--> statement-breakpoint
+CREATE INDEX "impact_predictions_unobserved_index" ON "impact_predictions" USING btree ("published_at") WHERE "impact_predictions"."observed_change_1h_pct" IS NULL OR "impact_predictions"."observed_change_24h_pct" IS NULL;--> statement-breakpoint
 CREATE INDEX "push_outbox_session_id_index" ON "push_outbox" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "push_outbox_channel_next_attempt_at_index" ON "push_outbox" USING btree ("channel","next_attempt_at");--> statement-breakpoint
 CREATE INDEX "stories_published_at_id_index" ON "stories" USING btree ("published_at","id");--> statement-breakpoint

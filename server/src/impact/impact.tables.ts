@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   index,
   numeric,
@@ -43,6 +44,9 @@ export const impactPredictions = pgTable(
   (table) => [
     primaryKey({ columns: [table.storyId, table.coinId] }),
     index().on(table.publishedAt),
+    index('impact_predictions_unobserved_index')
+      .on(table.publishedAt)
+      .where(sql`${table.observedChange1hPct} IS NULL OR ${table.observedChange24hPct} IS NULL`),
   ],
 );
 

@@ -13,10 +13,10 @@ function buildRationaleWith(flatWeights: Record<string, number>, signals?: Parti
 
 describe('buildRationale', () => {
   it('names the two factors that weighed most, strongest first', () => {
-    const flatWeights = { weekendShareChange: 0.2, 'event:exploit': -0.4, sourceCount: -1 };
+    const flatWeights = { weekendShareChange: 0.5, 'event:exploit': -0.6, sourceCount: -1 };
 
     expect(buildRationaleWith(flatWeights, { sentimentScore: 0 })).toBe(
-      'Coverage by 5 sources points to a bigger move. News of a hack points to a slightly bigger move. It could go either way.',
+      'Coverage by 5 sources points to a bigger move. News of a hack points to a slightly bigger move. A small move is still the likeliest. It could go either way.',
     );
   });
 

@@ -13,10 +13,11 @@ const MAX_FACTOR_COUNT = 2;
 const MAX_SYMBOL_LENGTH = 12;
 
 // Both are shifts in probability.
-const MIN_MENTIONED_SHIFT = 0.01;
+const MIN_MENTIONED_SHIFT = 0.02;
 const MIN_STRONG_SHIFT = 0.05;
 
 const NEWS_FACTORS: ImpactFactor[] = ['sentiment', 'event', 'sources'];
+const STILL_LOW_SENTENCE = 'A small move is still the likeliest.';
 const NO_NEWS_EFFECT_SENTENCE = 'Stories like this have made little difference on their own.';
 
 const EVENT_SUBJECTS: Record<EventType, string> = {
@@ -51,7 +52,11 @@ export function buildRationale(
   const sentences = effects.map(
     ({ factor, shift }) => `${subjects[factor]} points to ${describeSize(shift)} move.`,
   );
-  if (classifyImpact(model, signals).direction !== 'flat') {
+  const { direction, magnitude } = classifyImpact(model, signals);
+  if (magnitude === 'low' && effects.every(({ shift }) => shift > 0)) {
+    sentences.push(STILL_LOW_SENTENCE);
+  }
+  if (direction !== 'flat') {
     sentences.push(describeSide(signals.sentimentScore));
   } else if (!effects.some(({ factor }) => NEWS_FACTORS.includes(factor))) {
     sentences.push(NO_NEWS_EFFECT_SENTENCE);
