@@ -1,0 +1,97 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { CoinLogo } from '@/components/market/CoinLogo';
+import { Amount } from '@/components/ui/Amount';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatRoundedAmount, isNonExchangeLabel } from '@/domain/whale';
+import { useServerNow } from '@/hooks/app/useServerClock';
+import { useCoin } from '@/hooks/market/useCoins';
+import type { WhaleTransfer } from '@/services/api/schema';
+import { formatAge, formatDayAndTime } from '@/utils/format-date';
+import { formatMoney } from '@/utils/format-money';
+import { BlurredPlaceholder } from './BlurredPlaceholder';
+import { formatParty } from './format-party';
+
+interface WhaleRowProps {
+  transfer: WhaleTransfer;
+  onPress: (transfer: WhaleTransfer) => void;
+}
+
+/** Has vertical padding only. A transfer whose amounts are withheld shows blurred placeholders. */
+export const WhaleRow = memo(function WhaleRow({ transfer, onPress }: WhaleRowProps): ReactNode {
+  const { t } = useTranslation('whales');
+  const now = useServerNow();
+  const { asset, amount, usdValue, fromLabel, toLabel } = transfer;
+  const logoPath = useCoin(transfer.coinId)?.logoPath ?? null;
+  const chain = t(`chain.${transfer.chain}`);
+  const isRedacted = amount === null || usdValue === null;
+  const quantity = isRedacted
+    ? asset
+    : t('quantity', { amount: formatRoundedAmount(amount), asset });
+  const label = t('row.label', {
+    quantity,
+    value: isRedacted ? t('row.redacted') : formatMoney(usdValue, 'USD', { precision: 'compact' }),
+    from: formatParty(fromLabel, 'long'),
+    to: formatParty(toLabel, 'long'),
+    chain,
+    time: formatDayAndTime(transfer.ts, now),
+  });
+
+  return (
+    <Touchable aria-label={label} onPress={() => onPress(transfer)}>
+      <Row gap="sm" style={styles.row}>
+        <CoinLogo coin={{ symbol: asset, logoPath }} />
+        <View style={styles.lines}>
+          <Row wraps justify="space-between">
+            <Row>
+              {isRedacted && <BlurredPlaceholder text="0,000" />}
+              <Text font="monoBold">{quantity}</Text>
+            </Row>
+            {isRedacted ? (
+              <BlurredPlaceholder text="$00.0M" />
+            ) : (
+              <Amount value={usdValue} currency="USD" precision="compact" font="monoBold" />
+            )}
+          </Row>
+          <Row wraps justify="space-between">
+            <Row gap="xxs" style={styles.parties}>
+              <Party label={fromLabel} />
+              <Icon icon={ArrowRight} size={12} color="textMuted" />
+              <Party label={toLabel} />
+            </Row>
+            <Text size="xs" color="textMuted">
+              {t('row.chainAndAge', { chain, age: formatAge(transfer.ts, now) })}
+            </Text>
+          </Row>
+        </View>
+      </Row>
+    </Touchable>
+  );
+});
+
+function Party({ label }: { label: string }): ReactNode {
+  const isExchange = !isNonExchangeLabel(label);
+  const nonExchangeColor = label === 'unknown' ? 'textMuted' : 'accent';
+  return (
+    <Text
+      size="xs"
+      font={label === 'unknown' ? 'regular' : 'semibold'}
+      color={isExchange ? 'text' : nonExchangeColor}
+      numberOfLines={1}
+    >
+      {formatParty(label, 'short')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: { paddingVertical: theme.spacing.sm },
+  lines: { flex: 1, gap: theme.spacing.xxs },
+  parties: { flexShrink: 1 },
+}));
