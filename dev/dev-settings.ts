@@ -13,7 +13,7 @@ export interface DevSettings {
 
 export const useDevSettings = createPersistedStore<DevSettings>(
   {
-    testUser: 'free-user',
+    testUser: 'first-user',
     purchaseOutcome: 'purchased',
     pushPermission: 'undetermined',
     pushToken: `device-${Math.random().toString(36).slice(2)}`,
