@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type PersistOptions } from 'zustand/middleware';
 
-const storeLoaders: (() => Promise<void> | void)[] = [];
+type StoreLoader = () => Promise<void> | void;
+
+const storeLoaders: StoreLoader[] = [];
 
 type StorageOptions<State> = Pick<
   PersistOptions<State, Partial<State>>,
@@ -24,11 +26,15 @@ export function createPersistedStore<State>(
       skipHydration: true,
     }),
   );
-  storeLoaders.push(store.persist.rehydrate);
+  registerStoreLoader(store.persist.rehydrate);
   return store;
+}
+
+export function registerStoreLoader(loadStore: StoreLoader): void {
+  storeLoaders.push(loadStore);
 }
 
 /** A store whose entry cannot be read keeps its initial state. */
 export async function loadPersistedStores(): Promise<void> {
-  await Promise.all(storeLoaders.map((loadStore) => loadStore()));
+  await Promise.allSettled(storeLoaders.map((loadStore) => loadStore()));
 }
