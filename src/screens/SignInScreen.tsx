@@ -70,11 +70,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
             onPress={() => signIn.mutate(provider)}
           />
         ))}
-        <Text size="xs" color="textMuted" align="center">
-          {t('signIn.privacyNote')}
-        </Text>
+        <LegalLinks note={t('signIn.privacyNote')} />
       </View>
-      <LegalLinks />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { getErrorMessage } from './api/api-error';
 import type { AppServices } from './app-services';
 import { createQueryClient } from './query/query-client';
 import { createPersistOptions, type PersistOptions } from './query/query-persistence';
+import { AccountSync } from './session/account-sync';
 import { SessionManager } from './session/session-manager';
 import { LiveStream } from './stream/live-stream';
 
@@ -14,6 +15,7 @@ export interface Runtime extends AppServices {
   api: ApiClient;
   stream: LiveStream;
   sessionManager: SessionManager;
+  accountSync: AccountSync;
   queryClient: QueryClient;
   persistOptions: PersistOptions;
 }
@@ -30,6 +32,7 @@ export function createRuntime(services: AppServices): Runtime {
       void sessionManager.endSession(error.code === 'session_unknown' ? 'revoked' : 'expired');
     },
   });
+  const accountSync = new AccountSync(api, services.billing);
   const stream = new LiveStream(`${services.apiBaseUrl.replace(/^http/, 'ws')}/stream`);
-  return { ...services, api, stream, sessionManager, queryClient, persistOptions };
+  return { ...services, api, stream, sessionManager, accountSync, queryClient, persistOptions };
 }

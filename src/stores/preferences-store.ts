@@ -1,23 +1,41 @@
-import type { FiatCurrency, Theme } from '@/services/api/schema';
+import type { PreferencesUpdate, User } from '@/services/api/schema';
 import { createPersistedStore } from './persisted-store';
 
 /** The preferences that also work for guests. */
-export interface DisplayPreferences {
-  theme: Theme;
-  displayCurrency: FiatCurrency;
-}
+export type DisplayPreferences = Pick<User, 'theme' | 'displayCurrency'>;
+export type NotificationPreferences = Pick<User, 'notifyStories' | 'notifyAlerts'>;
 
 interface PreferencesState extends DisplayPreferences {
   areBalancesHidden: boolean;
+  /** The changes that the server has not confirmed. They take precedence over its values. */
+  unsentChanges: PreferencesUpdate | null;
 }
 
 export const usePreferencesStore = createPersistedStore<PreferencesState>(
-  { theme: 'dark', displayCurrency: 'USD', areBalancesHidden: false },
+  { theme: 'dark', displayCurrency: 'USD', areBalancesHidden: false, unsentChanges: null },
   { name: 'preferences', version: 1 },
 );
 
 export function changeDisplayPreferences(changes: Partial<DisplayPreferences>): void {
   usePreferencesStore.setState(changes);
+  queuePreferenceChanges(changes);
+}
+
+export function queuePreferenceChanges(changes: PreferencesUpdate): void {
+  usePreferencesStore.setState(({ unsentChanges }) => ({
+    unsentChanges: { ...unsentChanges, ...changes },
+  }));
+}
+
+export function clearUnsentPreferences(): void {
+  usePreferencesStore.setState({ unsentChanges: null });
+}
+
+export function applyServerPreferences(user: DisplayPreferences): void {
+  usePreferencesStore.setState(({ unsentChanges }) => ({
+    theme: unsentChanges?.theme ?? user.theme,
+    displayCurrency: unsentChanges?.displayCurrency ?? user.displayCurrency,
+  }));
 }
 
 export function toggleBalancesHidden(): void {

@@ -1,25 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 
 const DOCUMENTS = ['terms', 'privacy'] as const;
 
-export function LegalLinks(): ReactNode {
+/** The small print under a screen's main action, with links to both legal documents. */
+export function LegalLinks({ note }: { note: string }): ReactNode {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   return (
-    <Row justify="center" gap="sm">
-      {DOCUMENTS.map((document) => (
-        <TextButton
-          key={document}
-          size="xs"
-          font="medium"
-          label={t(`legal.${document}`)}
-          onPress={() => navigation.navigate('Legal', { document })}
-        />
-      ))}
-    </Row>
+    <View>
+      <Text size="xs" color="textMuted" align="center">
+        {note}
+      </Text>
+      <Row justify="center" gap="sm">
+        {DOCUMENTS.map((document) => (
+          <TextButton
+            key={document}
+            size="xs"
+            font="medium"
+            label={t(`legal.${document}`)}
+            onPress={() => navigation.navigate('Legal', { document })}
+          />
+        ))}
+      </Row>
+    </View>
   );
 }

@@ -1,21 +1,28 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { ApiError } from '../api/api-error';
+import { ApiError, hasErrorCode } from '../api/api-error';
 import { StoreUnavailableError } from '../billing/billing';
 import type { CrashReporter } from '../crash-reporter/crash-reporter';
 
 const STALE_TIME_MS = 30_000;
 const UNUSED_QUERY_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
+/** The prefix of the queries that sync the account. Invalidating it reruns them. */
+export const ACCOUNT_SYNC_KEY = ['account-sync'];
+
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {
-  const reportUnexpectedError = (error: unknown): void => {
+  const handleError = (error: unknown): void => {
+    if (hasErrorCode(error, 'premium_required')) {
+      // The plan may have lapsed since the last sync.
+      void queryClient.invalidateQueries({ queryKey: ACCOUNT_SYNC_KEY }, { cancelRefetch: false });
+    }
     if (!(error instanceof ApiError || error instanceof StoreUnavailableError)) {
       crashReporter.recordError(error);
     }
   };
 
-  return new QueryClient({
-    queryCache: new QueryCache({ onError: reportUnexpectedError }),
-    mutationCache: new MutationCache({ onError: reportUnexpectedError }),
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({ onError: handleError }),
+    mutationCache: new MutationCache({ onError: handleError }),
     // A paused or retrying call would look like loading, so calls fail at once and refetch later.
     defaultOptions: {
       queries: {
@@ -28,6 +35,7 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  return queryClient;
 }
 
 /** The prefix of every query whose result depends on who is signed in. */
