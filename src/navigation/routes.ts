@@ -4,7 +4,7 @@ import type { AlertOperator, AlertType } from '@/services/api/schema';
 
 /** Why Sign-in opened, which its title says. */
 export type SignInPrompt =
-  | { reason: 'account' | 'watchlist' | 'holding' | 'alert' | 'purchase' | 'restore' }
+  | { reason: 'account' | 'watchlist' | 'holding' | 'alert' | 'myCoins' | 'purchase' | 'restore' }
   | { reason: 'star'; coinName: string };
 
 /** Why the Paywall opened, which its subtitle says. */

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { FeedContent } from '@/components/news/feed/FeedContent';
+import { FeedHeader } from '@/components/news/feed/FeedHeader';
+import { FilterBar } from '@/components/news/filter/FilterBar';
+import { TickerStrip } from '@/components/news/ticker/TickerStrip';
 import { Screen } from '@/components/ui/Screen';
-import { TabHeader } from '@/components/ui/TabHeader';
 
 export function FeedScreen(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen isTab>
-      <TabHeader title={t('tabs.Feed')} />
+      <FeedHeader />
+      <TickerStrip />
+      <FilterBar />
+      <FeedContent />
     </Screen>
   );
 }

@@ -6,7 +6,15 @@ export const useNewsFilterStore = createPersistedStore<NewsFilter>(DEFAULT_NEWS_
   version: 1,
 });
 
+export function changeNewsFilter(changes: Partial<NewsFilter>): void {
+  useNewsFilterStore.setState(changes);
+}
+
+export function resetNewsFilter(): void {
+  changeNewsFilter(DEFAULT_NEWS_FILTER);
+}
+
 /** Replaces every filter of the Feed with this coin. */
 export function showCoinStories(coinId: string): void {
-  useNewsFilterStore.setState({ ...DEFAULT_NEWS_FILTER, coinIds: [coinId] });
+  changeNewsFilter({ ...DEFAULT_NEWS_FILTER, coinIds: [coinId] });
 }

@@ -1,6 +1,7 @@
 import {
   type InfiniteData,
   type QueryKey,
+  type StaleTime,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
@@ -14,6 +15,9 @@ interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   enabled?: boolean;
+  initialData?: InfiniteData<Page<Item>, string | null>;
+  staleTime?: StaleTime;
+  gcTime?: number;
 }
 
 /** `data` holds the items of every loaded page. */
@@ -22,7 +26,7 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 export function usePagedQuery<Item>({
   queryKey,
   fetchPage,
-  enabled,
+  ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
     queryKey,
@@ -30,7 +34,7 @@ export function usePagedQuery<Item>({
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
-    enabled,
+    ...options,
   });
 }
 

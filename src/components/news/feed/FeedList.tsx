@@ -1,0 +1,79 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Divider } from '@/components/ui/Divider';
+import { PagedListFooter } from '@/components/ui/PagedListFooter';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { buildFeedItems, countNewStories, type FeedItem } from '@/domain/feed';
+import type { StoryFilterParams } from '@/domain/news-filter';
+import { useIsPremium } from '@/hooks/account/useSession';
+import { loadNextPage } from '@/hooks/app/usePagedQuery';
+import { type FirstPageSnapshot, useFeedPages } from '@/hooks/news/useFeed';
+import { FeedRow } from './FeedRow';
+import { NewStoriesPill } from './NewStoriesPill';
+
+const MAX_TOP_OFFSET_POINTS = 24;
+
+interface FeedListProps {
+  params: StoryFilterParams;
+  latestSnapshot: FirstPageSnapshot;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** At its top the list follows `latestSnapshot`. While scrolled it keeps its rows where they are. */
+export function FeedList({ params, latestSnapshot, onRefresh }: FeedListProps): ReactNode {
+  const listRef = useRef<FlashListRef<FeedItem>>(null);
+  const hasAds = !useIsPremium();
+  const [pinnedSnapshot, setPinnedSnapshot] = useState<FirstPageSnapshot | null>(null);
+  const shownSnapshot = pinnedSnapshot ?? latestSnapshot;
+  const pages = useFeedPages(params, shownSnapshot);
+  const items = useMemo(() => buildFeedItems(pages.data ?? [], { hasAds }), [pages.data, hasAds]);
+  const newStoryCount = countNewStories(shownSnapshot.page, latestSnapshot.page);
+  const isWholePageNew = newStoryCount === latestSnapshot.page.items.length;
+  useScrollToTop(listRef);
+
+  const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    const isScrolled = nativeEvent.contentOffset.y > MAX_TOP_OFFSET_POINTS;
+    setPinnedSnapshot(isScrolled ? shownSnapshot : null);
+  };
+
+  const showNewStories = (): void => {
+    listRef.current?.scrollToTop({ animated: false });
+    setPinnedSnapshot(null);
+  };
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="feed-list"
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => <FeedRow item={item} />}
+        ItemSeparatorComponent={Divider}
+        ListFooterComponent={<PagedListFooter query={pages} />}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        onScroll={handleScroll}
+        onEndReached={() => loadNextPage(pages)}
+        onEndReachedThreshold={1.5}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      {newStoryCount > 0 && (
+        <NewStoriesPill
+          count={newStoryCount}
+          isCapped={isWholePageNew && latestSnapshot.page.nextCursor !== null}
+          onPress={showNewStories}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import type Big from 'big.js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UsdAmount } from '@/components/market/UsdAmount';
+import { Stat } from '@/components/ui/Stat';
+import { calculateHoldingChange, type StoryCoinPrices } from '@/domain/story-prices';
+import { useCoin } from '@/hooks/market/useCoins';
+import { useLiveCoin } from '@/hooks/market/useLiveCoin';
+import { usePreferencesStore } from '@/stores/preferences-store';
+import { formatQuantity } from '@/utils/format-number';
+
+interface HoldingChangeStatProps {
+  quantity: Big;
+  prices: StoryCoinPrices;
+  storyAgeMs: number;
+}
+
+export function HoldingChangeStat({
+  quantity,
+  prices,
+  storyAgeMs,
+}: HoldingChangeStatProps): ReactNode {
+  const { t } = useTranslation('news');
+  const isMasked = usePreferencesStore((state) => state.areBalancesHidden);
+  const coin = useLiveCoin(useCoin(prices.coinId));
+  if (coin === undefined) {
+    return null;
+  }
+  const { period, changeUsd } = calculateHoldingChange(
+    quantity,
+    { ...prices, currentPriceUsd: coin.priceUsd },
+    storyAgeMs,
+  );
+  const holding = isMasked ? coin.symbol : `${formatQuantity(quantity)} ${coin.symbol}`;
+  return (
+    <Stat label={t(`story.holding.${period}`, { holding })}>
+      <UsdAmount isChange isMasked={isMasked} value={changeUsd} />
+    </Stat>
+  );
+}
