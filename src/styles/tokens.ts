@@ -17,7 +17,9 @@ export const darkColors = {
   negativeTint: '#2C151D',
   warning: '#F6C94C',
   warningTint: '#2A210F',
+  caution: '#FF9A4D',
   info: '#4CC3FF',
+  infoTint: '#0E2230',
   switchThumb: '#FFFFFF',
   backdrop: '#000000A6',
 };
@@ -44,7 +46,9 @@ export const lightColors: Colors = {
   negativeTint: '#FEE2E2',
   warning: '#854D0E',
   warningTint: '#FEF3C7',
+  caution: '#AE3F0A',
   info: '#0369A1',
+  infoTint: '#E0F2FE',
   switchThumb: '#FFFFFF',
   backdrop: '#0F172A80',
 };
@@ -56,6 +60,7 @@ export const tones = {
   positive: { foreground: 'positive', background: 'positiveTint' },
   negative: { foreground: 'negative', background: 'negativeTint' },
   warning: { foreground: 'warning', background: 'warningTint' },
+  info: { foreground: 'info', background: 'infoTint' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 
 export type Tone = keyof typeof tones;

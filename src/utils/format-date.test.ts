@@ -1,4 +1,4 @@
-import { formatAge, formatDay } from './format-date';
+import { formatAge, formatDay, formatUtcDate } from './format-date';
 
 const NOW = new Date(2027, 5, 15, 9, 30).getTime();
 
@@ -24,4 +24,13 @@ describe('formatDay', () => {
   ])('shows %s as %s', (instant, expected) => {
     expect(formatDay(instant, NOW)).toBe(expected);
   });
+});
+
+describe('formatUtcDate', () => {
+  it.each(['2026-01-15', '2026-01-15T23:59:59Z', '2026-01-14T16:00:00-08:00'])(
+    'shows %s as its UTC day',
+    (instant) => {
+      expect(formatUtcDate(instant)).toBe('Jan 15, 2026');
+    },
+  );
 });

@@ -7,6 +7,7 @@ import { deviceLanguageTag, deviceUses24HourClock } from './device-locale';
 export type Instant = string | number | Date;
 
 const MINUTE_MS = 60_000;
+const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 
 export function formatTime(instant: Instant): string {
   const hourOptions: Intl.DateTimeFormatOptions = deviceUses24HourClock
@@ -20,10 +21,14 @@ export function formatTime(instant: Instant): string {
 
 /** Formats like `15 Jan 2024`. */
 export function formatDate(instant: Instant): string {
+  return new Date(instant).toLocaleDateString(deviceLanguageTag, DATE_OPTIONS);
+}
+
+/** Formats the UTC day of `instant`, which is the same in every time zone of the device. */
+export function formatUtcDate(instant: Instant): string {
   return new Date(instant).toLocaleDateString(deviceLanguageTag, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
+    ...DATE_OPTIONS,
+    timeZone: 'UTC',
   });
 }
 

@@ -3,7 +3,6 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { CoinLogo } from '@/components/market/CoinLogo';
 import { Amount } from '@/components/ui/Amount';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -11,10 +10,10 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatRoundedAmount, isNonExchangeLabel } from '@/domain/whale';
 import { useServerNow } from '@/hooks/app/useServerClock';
-import { useCoin } from '@/hooks/market/useCoins';
 import type { WhaleTransfer } from '@/services/api/schema';
 import { formatAge, formatDayAndTime } from '@/utils/format-date';
 import { formatMoney } from '@/utils/format-money';
+import { AssetLogo } from './AssetLogo';
 import { BlurredPlaceholder } from './BlurredPlaceholder';
 import { formatParty } from './format-party';
 
@@ -28,7 +27,6 @@ export const WhaleRow = memo(function WhaleRow({ transfer, onPress }: WhaleRowPr
   const { t } = useTranslation('whales');
   const now = useServerNow();
   const { asset, amount, usdValue, fromLabel, toLabel } = transfer;
-  const logoPath = useCoin(transfer.coinId)?.logoPath ?? null;
   const chain = t(`chain.${transfer.chain}`);
   const isRedacted = amount === null || usdValue === null;
   const quantity = isRedacted
@@ -46,7 +44,7 @@ export const WhaleRow = memo(function WhaleRow({ transfer, onPress }: WhaleRowPr
   return (
     <Touchable aria-label={label} onPress={() => onPress(transfer)}>
       <Row gap="sm" style={styles.row}>
-        <CoinLogo coin={{ symbol: asset, logoPath }} />
+        <AssetLogo asset={asset} />
         <View style={styles.lines}>
           <Row wraps justify="space-between">
             <Row>

@@ -1,0 +1,76 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Row } from '@/components/ui/Row';
+import { Stat, StatRow } from '@/components/ui/Stat';
+import { Text } from '@/components/ui/Text';
+import { findPhaseStartDate } from '@/domain/indices';
+import type { CycleIndex } from '@/services/api/schema';
+import { formatUtcDate } from '@/utils/format-date';
+import { formatDecimal } from '@/utils/format-number';
+import { CyclePhaseBar } from './CyclePhaseBar';
+import { IconMessage } from './IconMessage';
+import { CYCLE_PHASE_COLORS } from './index-colors';
+import { IndexChart } from './IndexChart';
+
+const RATIO_NAMES = ['ratioTo200DayAverage', 'ratioTo4YearAverage'] as const;
+
+export function CycleIndexSummary({ current, history, bands }: CycleIndex): ReactNode {
+  const { t } = useTranslation('intelligence');
+  if (current === null) {
+    return (
+      <IconMessage
+        icon={Hourglass}
+        title={t('cycle.emptyTitle')}
+        message={t('cycle.emptyMessage')}
+      />
+    );
+  }
+
+  const color = CYCLE_PHASE_COLORS[current.phase];
+  const [oldestReading = current] = history;
+  const phaseStartDate = findPhaseStartDate(history);
+  return (
+    <>
+      <Row wraps gap="md">
+        <View accessible style={styles.reading}>
+          <Text size="xxl" font="bold">
+            {current.value}
+          </Text>
+          <Text font="semibold" color={color}>
+            {t(`cycle.phase.${current.phase}.name`)}
+          </Text>
+        </View>
+        <IndexChart
+          label={t('cycle.chart')}
+          readings={history}
+          color={color}
+          height={48}
+          startCaption={formatUtcDate(oldestReading.date)}
+          endCaption={formatUtcDate(current.date)}
+        />
+      </Row>
+      <CyclePhaseBar bands={bands} reading={current} />
+      <StatRow>
+        {RATIO_NAMES.map((name) => (
+          <Stat key={name} label={t(`cycle.${name}`)}>
+            <Text font="monoBold">
+              {t('cycle.ratio', { ratio: formatDecimal(current[name], { min: 2, max: 2 }) })}
+            </Text>
+          </Stat>
+        ))}
+        {phaseStartDate !== undefined && (
+          <Stat label={t('cycle.phaseStart')}>
+            <Text font="semibold">{formatUtcDate(phaseStartDate)}</Text>
+          </Stat>
+        )}
+      </StatRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { minWidth: 100 },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Card } from '@/components/ui/Card';
+import { InfoButton } from '@/components/ui/InfoButton';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+
+interface InfoCardProps {
+  title: string;
+  /** The content of the sheet that the info icon opens. */
+  explanation: ReactNode;
+  /** An `IconButton`, shown before the info icon. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function InfoCard({ title, explanation, action, children }: InfoCardProps): ReactNode {
+  return (
+    <Card>
+      <Row gap="sm">
+        <Text role="heading" font="semibold" style={styles.title}>
+          {title}
+        </Text>
+        {action && <View style={styles.action}>{action}</View>}
+        <InfoButton title={title}>{explanation}</InfoButton>
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  title: { flex: 1 },
+  action: { marginVertical: -theme.spacing.sm },
+}));
