@@ -29,3 +29,4 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', decimalSeparator: '.', digitGroupingSeparator: ',' }],
   getCalendars: () => [{ uses24hourClock: true }],
 }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));

@@ -19,6 +19,15 @@ export interface AlertDraft {
   threshold?: string;
 }
 
+export interface HoldingFormParams {
+  /** The holding to edit. */
+  holdingId?: string;
+  /** Starts from the values of that holding's rejected write. */
+  restoresRejected?: boolean;
+  /** The coin of a new holding. */
+  coinId?: string;
+}
+
 export type TabParams = {
   Feed: undefined;
   Markets: undefined;
@@ -38,7 +47,7 @@ export type StackParams = {
   Leaderboard: undefined;
   Account: undefined;
   DeleteAccount: undefined;
-  HoldingForm: { holdingId?: string; coinId?: string } | undefined;
+  HoldingForm: HoldingFormParams | undefined;
   AlertForm: ({ alertId?: string } & AlertDraft) | undefined;
   SignIn: SignInPrompt;
   Paywall: { reason: PaywallReason };

@@ -20,6 +20,10 @@ export const darkColors = {
   caution: '#FF9A4D',
   info: '#4CC3FF',
   infoTint: '#0E2230',
+  series1: '#F7931A',
+  series2: '#627EEA',
+  series3: '#2DD4B0',
+  series4: '#F472B6',
   switchThumb: '#FFFFFF',
   backdrop: '#000000A6',
 };
@@ -49,6 +53,10 @@ export const lightColors: Colors = {
   caution: '#AE3F0A',
   info: '#0369A1',
   infoTint: '#E0F2FE',
+  series1: '#D97706',
+  series2: '#4F6BE0',
+  series3: '#0D9488',
+  series4: '#DB2777',
   switchThumb: '#FFFFFF',
   backdrop: '#0F172A80',
 };
