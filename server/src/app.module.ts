@@ -16,6 +16,7 @@ import type { ImpactPredictor } from './impact/impact-predictor.js';
 import { ImpactModule } from './impact/impact.module.js';
 import { IndicesModule } from './indices/indices.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
+import { MetricsModule } from './metrics/metrics.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PricesModule } from './prices/prices.module.js';
 import { StoriesModule } from './stories/stories.module.js';
@@ -39,6 +40,7 @@ export class AppModule {
         DatabaseModule,
         JobsModule,
         HealthModule,
+        MetricsModule,
         ApiModule,
         AuthModule,
         AccountModule,
@@ -46,7 +48,7 @@ export class AppModule {
         CoinsModule,
         PricesModule,
         FiatRatesModule,
-        StreamModule,
+        ...(config.PROCESS_ROLE === 'worker' ? [] : [StreamModule]),
         StoriesModule,
         ImpactModule.register(impactPredictor),
         WatchlistModule,

@@ -7,7 +7,7 @@ import {
   Logger,
 } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
-import { isMissingReference } from '../database/database-errors.js';
+import { isDatabaseOutage, isMissingReference } from '../database/database-errors.js';
 import { getStackFrames } from '../logging/describe-error.js';
 import { ApiError } from './api-error.js';
 
@@ -19,7 +19,7 @@ export class ApiErrorFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
     const reply = host.switchToHttp().getResponse<FastifyReply>();
     const apiError = toApiError(error);
-    if (apiError.code === 'internal_error') {
+    if (apiError.code === 'internal_error' || isDatabaseOutage(error)) {
       const route = `${reply.request.method} ${reply.request.routeOptions.url}`;
       this.logger.error({ message: 'Request failed', route, error, stack: getStackFrames(error) });
     }
@@ -40,6 +40,9 @@ function toApiError(error: unknown): ApiError {
   }
   if (isMissingReference(error, 'coins')) {
     return new ApiError('unknown_coin', 'coinId: no coin has this id', { field: 'coinId' });
+  }
+  if (isDatabaseOutage(error)) {
+    return new ApiError('service_unavailable', 'The database is unavailable');
   }
   if (error instanceof HttpException && error.getStatus() < 500) {
     return toClientError(error.getStatus(), error.message);

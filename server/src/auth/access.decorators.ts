@@ -24,6 +24,9 @@ export const PremiumOnly = (): CustomDecorator => AccessLevel('premium');
 /** Throttles with 503 instead of 429, for writes that the app would drop on a 4xx. */
 export const ThrottleAsUnavailable = Reflector.createDecorator<void>();
 
+/** For health probes: a throttled probe would take a healthy process out of service. */
+export const SkipRateLimit = Reflector.createDecorator<void>();
+
 /** Injects the `Principal`, which is null only for a guest on a `@Public()` route. */
 export const CurrentPrincipal = createParamDecorator(
   (_data: unknown, context: ExecutionContext) =>

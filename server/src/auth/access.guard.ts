@@ -5,6 +5,7 @@ import { ApiError } from '../api/api-error.js';
 import {
   AccessLevel,
   type AuthenticatedRequest,
+  SkipRateLimit,
   ThrottleAsUnavailable,
 } from './access.decorators.js';
 import { RateLimitService } from './rate-limit.service.js';
@@ -28,7 +29,10 @@ export class AccessGuard implements CanActivate {
     const targets = [context.getHandler(), context.getClass()];
     const { principal, error } = await this.sessions.authenticate(request.headers.authorization);
 
-    const retryAfterSeconds = await this.rateLimit.countRequest(principal?.userId ?? request.ip);
+    const isRateLimited = this.reflector.get(SkipRateLimit, context.getClass()) === undefined;
+    const retryAfterSeconds = isRateLimited
+      ? await this.rateLimit.countRequest(principal?.userId ?? request.ip)
+      : null;
     if (retryAfterSeconds !== null) {
       const isUnavailable =
         this.reflector.getAllAndOverride(ThrottleAsUnavailable, targets) !== undefined;

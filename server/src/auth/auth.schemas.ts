@@ -1,5 +1,8 @@
 import { z } from 'zod';
 import { userSchema } from '../account/account.schemas.js';
+import { createTextSchema } from '../api/common.schemas.js';
+
+const MAX_AUTHORIZATION_CODE_LENGTH = 1024;
 
 export const googleSignInSchema = z
   .object({ idToken: z.string().min(1) })
@@ -7,8 +10,7 @@ export const googleSignInSchema = z
 
 export const appleSignInSchema = googleSignInSchema
   .extend({
-    authorizationCode: z
-      .string()
+    authorizationCode: createTextSchema(MAX_AUTHORIZATION_CODE_LENGTH)
       .nullish()
       .describe("Lets the server revoke Apple's token when the account is deleted."),
   })

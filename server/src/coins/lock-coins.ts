@@ -1,7 +1,7 @@
-import { sql } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
+import { acquireTransactionLock } from '../database/transaction-lock.js';
 
 /** Serialises the transactions that update many coins, whose row locks would otherwise deadlock. */
-export async function lockCoins(transaction: Database): Promise<void> {
-  await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtextextended('coins', 0))`);
+export function lockCoins(transaction: Database): Promise<void> {
+  return acquireTransactionLock(transaction, 'coins');
 }

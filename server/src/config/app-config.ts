@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { appleKeyVariables, completeAppleKeyCheck } from './apple-key-config.js';
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
 const explorerUrlSchema = httpUrlSchema.includes('{hash}', { error: 'must contain {hash}' });
 
@@ -14,9 +15,11 @@ function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<stri
 
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
   HOST: z.string().default('0.0.0.0'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TRUSTED_PROXIES: createListSchema(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),

@@ -1,21 +1,14 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
 import type { AppConfig } from '../config/app-config.js';
 import { InjectConfig } from '../config/config.module.js';
-
-const CONNECTION_TIMEOUT_MS = 10_000;
+import { buildConnectionOptions } from './connection-options.js';
 
 @Injectable()
 export class ConnectionPool extends pg.Pool implements OnApplicationShutdown {
   constructor(@InjectConfig() config: AppConfig) {
-    super({
-      connectionString: config.DATABASE_URL,
-      max: config.DATABASE_POOL_SIZE,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-      // JIT compilation takes longer than any of our queries runs.
-      options: '-c timezone=UTC -c jit=off',
-    });
+    super({ ...buildConnectionOptions(config.DATABASE_URL), max: config.DATABASE_POOL_SIZE });
     // Without both listeners, a dropped connection is an uncaught exception.
     const logger = new Logger(ConnectionPool.name);
     const logError = (error: Error): void => logger.warn({ message: 'Connection lost', error });
@@ -25,5 +18,20 @@ export class ConnectionPool extends pg.Pool implements OnApplicationShutdown {
 
   async onApplicationShutdown(): Promise<void> {
     await this.end();
+  }
+}
+
+/** Jobs have their own pool, so that slow or blocked jobs take no connection from requests. */
+@Injectable()
+export class JobConnectionPool extends ConnectionPool {
+  private readonly scope = new AsyncLocalStorage<boolean>();
+
+  /** Sends the queries of `operation`, and of everything that it calls, to this pool. */
+  runInScope(operation: () => Promise<void>): Promise<void> {
+    return this.scope.run(true, operation);
+  }
+
+  isInScope(): boolean {
+    return this.scope.getStore() ?? false;
   }
 }

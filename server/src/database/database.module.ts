@@ -1,8 +1,8 @@
 import { Global, Module } from '@nestjs/common';
-import { drizzle } from 'drizzle-orm/node-postgres';
 import { AdvisoryLockService } from './advisory-lock.service.js';
 import { BroadcastService } from './broadcast.service.js';
-import { ConnectionPool } from './connection-pool.js';
+import { ConnectionPool, JobConnectionPool } from './connection-pool.js';
+import { createDatabase } from './create-database.js';
 import { DATABASE } from './database.js';
 import { DedicatedConnection } from './dedicated-connection.js';
 
@@ -10,15 +10,12 @@ import { DedicatedConnection } from './dedicated-connection.js';
 @Module({
   providers: [
     ConnectionPool,
-    {
-      provide: DATABASE,
-      inject: [ConnectionPool],
-      useFactory: (pool: ConnectionPool) => drizzle({ client: pool, casing: 'snake_case' }),
-    },
+    JobConnectionPool,
+    { provide: DATABASE, inject: [ConnectionPool, JobConnectionPool], useFactory: createDatabase },
     DedicatedConnection,
     AdvisoryLockService,
     BroadcastService,
   ],
-  exports: [DATABASE, ConnectionPool, AdvisoryLockService, BroadcastService],
+  exports: [DATABASE, ConnectionPool, JobConnectionPool, AdvisoryLockService, BroadcastService],
 })
 export class DatabaseModule {}

@@ -3,12 +3,7 @@ import PQueue from 'p-queue';
 import pg from 'pg';
 import type { AppConfig } from '../config/app-config.js';
 import { InjectConfig } from '../config/config.module.js';
-
-const TIMEOUT_MS = 10_000;
-
-// PostgreSQL releases the locks of a host that vanished only when its TCP keepalive fails.
-const KEEPALIVE_OPTIONS =
-  '-c tcp_keepalives_idle=5 -c tcp_keepalives_interval=2 -c tcp_keepalives_count=3';
+import { buildConnectionOptions } from './connection-options.js';
 
 export interface DatabaseSession {
   query<Row extends pg.QueryResultRow>(text: string, values?: unknown[]): Promise<Row[]>;
@@ -28,13 +23,7 @@ export class DedicatedConnection implements OnApplicationShutdown {
   /** Returns the open session, or connects when there is none. */
   getSession(): Promise<DatabaseSession> {
     if (this.current === null) {
-      const client = new pg.Client({
-        connectionString: this.config.DATABASE_URL,
-        connectionTimeoutMillis: TIMEOUT_MS,
-        keepAlive: true,
-        keepAliveInitialDelayMillis: TIMEOUT_MS,
-        options: KEEPALIVE_OPTIONS,
-      });
+      const client = new pg.Client(buildConnectionOptions(this.config.DATABASE_URL));
       this.current = { client, session: this.openSession(client) };
     }
     return this.current.session;

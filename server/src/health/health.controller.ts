@@ -1,12 +1,13 @@
 import { Controller, Get, HttpCode, HttpStatus } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { ApiError } from '../api/api-error.js';
-import { Public } from '../auth/access.decorators.js';
+import { Public, SkipRateLimit } from '../auth/access.decorators.js';
 import { ConnectionPool } from '../database/connection-pool.js';
 import { type Health, healthSchema } from './health.schemas.js';
 import { SourceHealthService } from './source-health.service.js';
 
 @Public()
+@SkipRateLimit()
 @Controller('health')
 export class HealthController {
   constructor(

@@ -1,5 +1,5 @@
 import { Injectable, Logger } from '@nestjs/common';
-import { describeError } from '../logging/describe-error.js';
+import { describeSourceError } from './describe-source-error.js';
 import type { SourceHealth } from './health.schemas.js';
 import type { SourceStatusRow } from './health.tables.js';
 import { SourceStatusRepository } from './source-status.repository.js';
@@ -26,7 +26,7 @@ export class SourceHealthService {
 
   async recordFailure(name: string, error: unknown): Promise<void> {
     this.logger.warn({ message: 'Source failed', source: name, error });
-    await this.repository.saveStatus({ name, error: describeError(error).replaceAll('\0', '') });
+    await this.repository.saveStatus({ name, error: describeSourceError(error) });
   }
 
   /** Runs `readSource` and records its outcome instead of throwing. */

@@ -1,38 +1,40 @@
 import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   Injectable,
   Logger,
   type OnApplicationBootstrap,
   type OnModuleDestroy,
 } from '@nestjs/common';
-import {
-  type AddJobFunction,
-  Logger as QueueLogger,
-  run,
-  type Runner,
-  type TaskList,
-} from 'graphile-worker';
+import type { Runner, TaskList, TaskSpec } from 'graphile-worker';
+import PQueue from 'p-queue';
 import type { AppConfig } from '../config/app-config.js';
 import { InjectConfig } from '../config/config.module.js';
 import { AdvisoryLockService } from '../database/advisory-lock.service.js';
-import { ConnectionPool } from '../database/connection-pool.js';
+import { JobConnectionPool } from '../database/connection-pool.js';
 import { describeError } from '../logging/describe-error.js';
+import { listPendingJobKeys, startQueue } from './job-queue.js';
 import { JobRegistry, type QueuedJob, type RecurringJob } from './job-registry.js';
 
-const SEED_TASK_NAME = 'seed-recurring-jobs';
-const POLL_INTERVAL_MS = 250;
-const QUEUED_JOB_CONCURRENCY = 4;
+const SUPERVISION_INTERVAL_MS = 5000;
+/** The queue takes lower numbers first, and queued jobs have priority 0. */
+const TRIGGER_PRIORITY = -1;
 
+/**
+ * Each recurring job has one trigger in the queue. The worker that takes the trigger schedules the
+ * next one and runs the job outside the queue, so a long job occupies none of the queue's slots.
+ */
 @Injectable()
 export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly logger = new Logger(JobRunner.name);
   private readonly shutdownController = new AbortController();
-  private runner: Runner | null = null;
+  /** Shutdown waits for these. */
+  private readonly backgroundTasks = new PQueue();
   private firstJobsFinished: Promise<unknown> = Promise.resolve();
 
   constructor(
-    @InjectConfig() private readonly config: AppConfig,
-    private readonly pool: ConnectionPool,
+    @InjectConfig() private readonly config: Pick<AppConfig, 'PROCESS_ROLE'>,
+    private readonly pool: JobConnectionPool,
     private readonly registry: JobRegistry,
     private readonly locks: AdvisoryLockService,
   ) {}
@@ -45,48 +47,55 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
     const firstJobs = recurringJobs.filter((job) => job.runsFirst);
     this.firstJobsFinished = Promise.all(firstJobs.map((job) => this.runRecurringJob(job)));
 
-    const concurrency = recurringJobs.length + QUEUED_JOB_CONCURRENCY;
-    this.runner = await run({
-      pgPool: this.pool,
-      taskList: this.buildTaskList(),
-      // The queue keeps a crashed worker's job locked for hours, which would end its repetition.
-      crontab: `* * * * * ${SEED_TASK_NAME} ?max=1`,
-      concurrency,
-      pollInterval: POLL_INTERVAL_MS,
-      noHandleSignals: true,
-      logger: this.createQueueLogger(),
-      // With a local queue, one query polls on behalf of all workers.
-      preset: { worker: { localQueue: { size: concurrency + 1 } } },
-    });
+    const queue = await startQueue(this.pool, this.buildTaskList());
     for (const job of recurringJobs) {
-      await scheduleJob(this.runner.addJob, job, job.runsFirst ? job.intervalMs : 0);
+      await queue.addJob(job.name, {}, buildTrigger(job, job.runsFirst ? job.intervalMs : 0));
     }
+    void this.backgroundTasks.add(() => this.superviseQueue(queue));
   }
 
   async onModuleDestroy(): Promise<void> {
     this.shutdownController.abort();
     await this.firstJobsFinished;
-    await this.runner?.stop();
+    await this.backgroundTasks.onIdle();
+  }
+
+  private async superviseQueue(queue: Runner): Promise<void> {
+    const { signal } = this.shutdownController;
+    while (!signal.aborted) {
+      try {
+        await sleep(SUPERVISION_INTERVAL_MS, undefined, { signal });
+        await this.restoreTriggers(queue);
+      } catch (error) {
+        this.logFailure('supervise-queue', error);
+      }
+    }
+    await queue.stop();
+  }
+
+  /** Replaces each trigger that a worker took just before it crashed or lost its connection. */
+  private async restoreTriggers(queue: Runner): Promise<void> {
+    const pendingKeys = await listPendingJobKeys(this.pool);
+    const jobs = this.registry.recurringJobs.filter(({ name }) => !pendingKeys.includes(name));
+    for (const job of jobs) {
+      await queue.addJob(job.name, {}, { ...buildTrigger(job, 0), jobKeyMode: 'preserve_run_at' });
+    }
   }
 
   private buildTaskList(): TaskList {
-    const taskList: TaskList = {
-      [SEED_TASK_NAME]: async (_payload, { addJob }) => {
-        for (const { name } of this.registry.recurringJobs) {
-          await addJob(name, {}, { jobKey: name, jobKeyMode: 'preserve_run_at' });
-        }
-      },
-    };
+    const taskList: TaskList = {};
     for (const job of this.registry.recurringJobs) {
       taskList[job.name] = async (_payload, { addJob }): Promise<void> => {
-        await this.firstJobsFinished;
-        // The next run is scheduled first, so another process takes over if this one crashes.
-        await scheduleJob(addJob, job, job.intervalMs);
-        await this.runRecurringJob(job);
+        await addJob(job.name, {}, buildTrigger(job, job.intervalMs));
+        void this.backgroundTasks.add(async () => {
+          await this.firstJobsFinished;
+          await this.runRecurringJob(job);
+        });
       };
     }
     for (const job of this.registry.queuedJobs) {
-      taskList[job.name] = (payload): Promise<void> => runQueuedJob(job, payload);
+      taskList[job.name] = (payload): Promise<void> =>
+        this.pool.runInScope(() => runQueuedJob(job, payload));
     }
     return taskList;
   }
@@ -95,30 +104,22 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
     const shutdownSignal = this.shutdownController.signal;
     try {
       await this.locks.runIfUnlocked(`job:${job.name}`, (lockSignal) =>
-        runUntilAborted(job, [lockSignal, shutdownSignal]),
+        this.pool.runInScope(() => runUntilAborted(job, [lockSignal, shutdownSignal])),
       );
     } catch (error) {
-      if (!shutdownSignal.aborted) {
-        this.logger.error({ message: 'Job failed', job: job.name, error });
-      }
+      this.logFailure(job.name, error);
     }
   }
 
-  private createQueueLogger(): QueueLogger {
-    return new QueueLogger(() => (level: string, message) => {
-      if (level === 'error' || level === 'warning') {
-        this.logger.warn(message);
-      }
-    });
+  private logFailure(jobName: string, error: unknown): void {
+    if (!this.shutdownController.signal.aborted) {
+      this.logger.error({ message: 'Job failed', job: jobName, error });
+    }
   }
 }
 
-async function scheduleJob(
-  addJob: AddJobFunction,
-  job: RecurringJob,
-  delayMs: number,
-): Promise<void> {
-  await addJob(job.name, {}, { jobKey: job.name, runAt: new Date(Date.now() + delayMs) });
+function buildTrigger({ name }: RecurringJob, delayMs: number): TaskSpec {
+  return { jobKey: name, priority: TRIGGER_PRIORITY, runAt: new Date(Date.now() + delayMs) };
 }
 
 /** `AbortSignal.any` would leak: on Node 20 a long-lived signal keeps every signal derived from it. */

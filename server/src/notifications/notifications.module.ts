@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { MetricsModule } from '../metrics/metrics.module.js';
 import { PushDeliveryService } from './push-delivery.service.js';
 import { PushGatewayClient } from './push-gateway.client.js';
 import { PushOutboxRepository } from './push-outbox.repository.js';
@@ -10,6 +11,7 @@ import { StoryPushesRepository } from './story-pushes.repository.js';
 import { StoryPushesService } from './story-pushes.service.js';
 
 @Module({
+  imports: [MetricsModule],
   controllers: [PushTokensController],
   providers: [
     PushTokensService,

@@ -7,6 +7,7 @@ import { BroadcastService } from '../database/broadcast.service.js';
 import { SourceHealthService } from '../health/source-health.service.js';
 import { getRetryAfterMs } from '../http-client/http-client.js';
 import { JobRegistry } from '../jobs/job-registry.js';
+import { MetricsService } from '../metrics/metrics.service.js';
 import { type PushChannel, pushChannelEnum } from './notifications.tables.js';
 import {
   GATEWAY_BATCH_SIZE,
@@ -44,6 +45,7 @@ export class PushDeliveryService implements OnModuleInit, OnModuleDestroy {
     private readonly broadcast: BroadcastService,
     private readonly jobs: JobRegistry,
     private readonly sourceHealth: SourceHealthService,
+    private readonly metrics: MetricsService,
   ) {}
 
   onModuleInit(): void {
@@ -114,6 +116,10 @@ export class PushDeliveryService implements OnModuleInit, OnModuleDestroy {
     const retryablePushes = failures
       .filter(({ isTokenInvalid }) => !isTokenInvalid)
       .map(({ push }) => push);
+    pushes
+      .filter((push) => push.channel === 'alerts')
+      .filter((push) => !failures.some((failure) => failure.push === push))
+      .forEach((push) => this.metrics.recordAlertDelivery(push.createdAtMs));
 
     await this.outbox.deletePushes(
       getIds(pushes.filter((push) => !retryablePushes.includes(push))),

@@ -27,6 +27,7 @@ const responseSchema = z.object({
 export interface GatewayPush extends PushContent, Pick<PushTokenRow, 'token' | 'platform'> {
   id: string;
   channel: PushChannel;
+  createdAtMs: number;
 }
 
 export interface PushFailure {

@@ -16,6 +16,7 @@ export type UserPush = PushContent & { userId: string };
 
 export type ClaimedPush = PushContent &
   Pick<PushOutboxRow, 'id' | 'channel'> & {
+    createdAtMs: number;
     /** Null when the session has lost its token since the push was enqueued. */
     device: Pick<PushTokenRow, 'token' | 'platform'> | null;
   };
@@ -68,7 +69,7 @@ export class PushOutboxRepository {
       RETURNING id, channel, title, message, path, (
         SELECT json_build_object('token', token, 'platform', platform) FROM push_tokens
         WHERE push_tokens.session_id = push_outbox.session_id
-      ) AS device
+      ) AS device, date_part('epoch', created_at) * 1000 AS "createdAtMs"
     `);
     return rows;
   }
