@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { setUpMarketApp } from './support/market.js';
 
-const { app, responses } = setUpMarketApp();
+const { app, faults } = setUpMarketApp();
 
 function serveRates(date: string, unitsPerEuro: Record<string, string>) {
   const rows = Object.entries(unitsPerEuro).map(
     ([currency, rate]) => `<Cube currency='${currency}' rate='${rate}'/>`,
   );
   const body = `<gesmes:Envelope><Cube><Cube time='${date}'>${rows.join('')}</Cube></Cube></gesmes:Envelope>`;
-  responses.set('/fiat/', { body });
+  faults.setFault('/fiat/', { body });
 }
 
 async function pollRates() {
@@ -19,7 +19,7 @@ async function pollRates() {
 
 describe('GET /fiat-rates', () => {
   it('has only USD until a poll succeeds', async () => {
-    responses.set('/fiat/', { body: '<html>Maintenance</html>' });
+    faults.setFault('/fiat/', { body: '<html>Maintenance</html>' });
 
     expect(await pollRates()).toEqual({
       items: [{ currency: 'USD', unitsPerUsd: '1' }],

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { setUpMarketApp } from '../support/market.js';
 
-const { app, catalog, responses, getCoin } = setUpMarketApp();
+const { app, catalog, faults, getCoin } = setUpMarketApp();
 
 beforeEach(() => app.runJob('poll-coin-catalog'));
 
@@ -20,7 +20,7 @@ describe('GET /coins/:id/logo', () => {
 
   it('serves a stored logo while its source is down', async () => {
     await app.request().get('/coins/ethereum/logo');
-    responses.set('/logos/', { status: 500 });
+    faults.setFault('/logos/', { status: 500 });
 
     const response = await app.request().get('/coins/ethereum/logo');
 
@@ -31,7 +31,7 @@ describe('GET /coins/:id/logo', () => {
     { coinId: 'tether', contentType: 'image/svg+xml', byteCount: 100 },
     { coinId: 'eos', contentType: 'image/png', byteCount: 600_000 },
   ])('refuses $byteCount bytes of $contentType', async ({ coinId, contentType, byteCount }) => {
-    responses.set('/logos/', {
+    faults.setFault('/logos/', {
       headers: { 'content-type': contentType },
       body: 'x'.repeat(byteCount),
     });

@@ -4,7 +4,7 @@ import { advanceClock, setUpMarketApp } from '../support/market.js';
 import { getMaxSpacingMinutes, listStoredPoints } from '../support/prices.js';
 import { createUser } from '../support/users.js';
 
-const { app, exchange, responses, startSources, sendTickers } = setUpMarketApp();
+const { app, exchange, faults, startSources, sendTickers } = setUpMarketApp();
 
 beforeEach(() => startSources());
 
@@ -63,7 +63,7 @@ describe('backfill from the exchange', () => {
   });
 
   it('continues with the next coin when one fails', async () => {
-    responses.set('symbol=BTCUSDT', { status: 400 });
+    faults.setFault('symbol=BTCUSDT', { status: 400 });
     await backfillAfterTick();
 
     await app.runJob('backfill-from-exchange');
@@ -104,9 +104,9 @@ describe('backfill from the catalog', () => {
   });
 
   it('retries a failed coin after a delay', async () => {
-    responses.set('/tether/market_chart', { status: 500 });
+    faults.setFault('/tether/market_chart', { status: 500 });
     await app.runJob('backfill-from-catalog');
-    responses.clear();
+    faults.clearFaults();
     advanceClock(10);
 
     await app.runJob('backfill-from-catalog');
@@ -115,7 +115,7 @@ describe('backfill from the catalog', () => {
   });
 
   it('stops reporting a chart as loading after three failures', async () => {
-    responses.set('/tether/market_chart', { status: 404 });
+    faults.setFault('/tether/market_chart', { status: 404 });
 
     for (let attempt = 0; attempt < 3; attempt += 1) {
       await app.runJob('backfill-from-catalog');

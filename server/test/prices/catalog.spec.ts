@@ -5,7 +5,7 @@ import { advanceClock, setUpMarketApp } from '../support/market.js';
 import { insertPointSeries } from '../support/prices.js';
 import { createUser, type TestUser } from '../support/users.js';
 
-const { app, market, catalog, responses, getCoin, getSourceStatus } = setUpMarketApp();
+const { app, market, catalog, faults, getCoin, getSourceStatus } = setUpMarketApp();
 
 async function pollAfterOneMinute() {
   advanceClock(60);
@@ -97,7 +97,7 @@ describe('a failing catalog', () => {
 
   it.each(failures)('leaves the coins unchanged on %j', async (response) => {
     await pollAfterOneMinute();
-    responses.set('/coins/markets', response);
+    faults.setFault('/coins/markets', response);
 
     await pollAfterOneMinute();
 
@@ -105,7 +105,7 @@ describe('a failing catalog', () => {
   });
 
   it.each(failures)('is reported as failing on %j', async (response) => {
-    responses.set('/coins/markets', response);
+    faults.setFault('/coins/markets', response);
 
     await pollAfterOneMinute();
 
@@ -113,7 +113,7 @@ describe('a failing catalog', () => {
   });
 
   it('stores the first page when the second fails', async () => {
-    responses.set('&page=2', { status: 500 });
+    faults.setFault('&page=2', { status: 500 });
 
     await pollAfterOneMinute();
 

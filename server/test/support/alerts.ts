@@ -33,9 +33,13 @@ export async function registerPushToken(app: TestApp, user: { token: string }, o
 /** Drives alerts and pushes as one user, who is premium and has a push token unless replaced. */
 class AlertsFixture {
   readonly gateway = new FakePushGateway();
-  readonly app = setUpTestApp({ upstreams: [this.gateway] });
+  readonly app;
   user!: TestUser;
   pushToken!: string;
+
+  constructor(environment: Record<string, string>) {
+    this.app = setUpTestApp({ upstreams: [this.gateway], environment });
+  }
 
   async signInNewUser(overrides = {}) {
     this.user = await createUser(this.app, { isPremium: true, ...overrides });
@@ -141,8 +145,8 @@ class AlertsFixture {
 }
 
 /** Each test starts at 2026-03-10T12:00:00Z, with Bitcoin at 60,000 and Ethereum at 3,000. */
-export function setUpAlerts() {
-  const fixture = new AlertsFixture();
+export function setUpAlerts(environment = {}) {
+  const fixture = new AlertsFixture(environment);
   beforeEach(async () => {
     vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-03-10T12:00:00Z') });
     fixture.gateway.reset();

@@ -1,45 +1,17 @@
-import type { FastifyInstance } from 'fastify';
 import { afterEach, beforeEach, expect, vi } from 'vitest';
+import { FaultInjector } from '../../dev/fault-injector.js';
 import { FakeCatalog } from '../../dev/market/fake-catalog.js';
 import { FakeExchange } from '../../dev/market/fake-exchange.js';
 import { FakeFiatRates } from '../../dev/market/fake-fiat-rates.js';
 import { PriceControls } from '../../dev/market/price-controls.js';
 import { buildSampleCoins } from '../../dev/market/sample-coins.js';
 import { SampleMarket } from '../../dev/market/sample-market.js';
-import type { FakeUpstream } from '../../dev/upstream-server.js';
 import { SourceHealthService } from '../../src/health/source-health.service.js';
 import { setUpTestApp } from './test-app.js';
 
 const START_TIME = '2027-01-08T12:00:30Z';
 /** Bitcoin and Ethereum are exchange-listed. EOS is neither that nor among the top 30. */
 const START_PRICES_USD = { bitcoin: 60_000, ethereum: 3000, tether: 1, eos: 2 };
-
-interface CannedResponse {
-  status?: number;
-  headers?: Record<string, string>;
-  body?: string;
-}
-
-/** Answers in place of the other fakes for each URL that contains a key of `responses`. */
-class ResponseOverrides implements FakeUpstream {
-  readonly responses = new Map<string, CannedResponse>();
-
-  getEnvironment() {
-    return {};
-  }
-
-  registerRoutes(server: FastifyInstance) {
-    server.addHook('onRequest', async (request, reply) => {
-      const [, response] = [...this.responses].find(([path]) => request.url.includes(path)) ?? [];
-      if (response) {
-        await reply
-          .code(response.status ?? 200)
-          .headers(response.headers ?? {})
-          .send(response.body);
-      }
-    });
-  }
-}
 
 export function advanceClock(seconds: number) {
   vi.setSystemTime(Date.now() + seconds * 1000);
@@ -50,17 +22,17 @@ export function setUpMarketApp() {
   const market = new SampleMarket(buildSampleCoins().filter(({ id }) => id in START_PRICES_USD));
   const catalog = new FakeCatalog(market);
   const exchange = new FakeExchange(market, { sendsFrames: false });
-  const overrides = new ResponseOverrides();
+  const faults = new FaultInjector();
   const controls = new PriceControls(market, exchange);
   const app = setUpTestApp({
-    upstreams: [overrides, catalog, exchange, controls, new FakeFiatRates()],
+    upstreams: [faults, catalog, exchange, controls, new FakeFiatRates()],
   });
   let stopStream = async () => {};
 
   beforeEach(() => {
     vi.useFakeTimers({ toFake: ['Date'], now: new Date(START_TIME) });
     Object.entries(START_PRICES_USD).forEach(([id, priceUsd]) => market.pinPrice(id, priceUsd));
-    overrides.responses.clear();
+    faults.clearFaults();
     catalog.rowOverrides.clear();
     catalog.unrankedIds.clear();
     exchange.haltedSymbols.clear();
@@ -103,13 +75,12 @@ export function setUpMarketApp() {
     await startStream();
   }
 
-  const { responses } = overrides;
   return {
     app,
     market,
     catalog,
     exchange,
-    responses,
+    faults,
     startSources,
     sendTickers,
     getCoin,

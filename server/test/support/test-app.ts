@@ -13,7 +13,7 @@ import { DATABASE, type Database } from '../../src/database/database.js';
 import type { ImpactPredictor } from '../../src/impact/impact-predictor.js';
 import { TrainedImpactPredictor } from '../../src/impact/trained-impact-predictor.js';
 import { JobRegistry } from '../../src/jobs/job-registry.js';
-import { createTestDatabase, deleteAllRows } from './test-database.js';
+import { createTestDatabase, deleteAllRows, type TestDatabase } from './test-database.js';
 
 interface TestAppOptions {
   upstreams?: FakeUpstream[];
@@ -25,22 +25,21 @@ interface TestAppOptions {
 export class TestApp {
   nest!: NestFastifyApplication;
   database!: Database;
+  testDatabase!: TestDatabase;
   url!: string;
   upstreamServer!: UpstreamServer;
   /** Every registered route but the automatic HEAD ones, such as `GET /coins/:id/history`. */
   readonly routes: string[] = [];
-  private dropDatabase!: () => Promise<void>;
 
   async start({
     upstreams = [],
     environment,
     impactPredictor = new TrainedImpactPredictor(),
   }: TestAppOptions) {
-    const testDatabase = await createTestDatabase();
-    this.dropDatabase = testDatabase.drop;
+    this.testDatabase = await createTestDatabase();
     this.upstreamServer = await startUpstreamServer(upstreams);
     const config = parseConfig({
-      DATABASE_URL: testDatabase.url,
+      DATABASE_URL: this.testDatabase.url,
       PROCESS_ROLE: 'api',
       LOG_LEVEL: process.env.TEST_LOG_LEVEL ?? 'silent',
       // The production defaults are the providers' hosts, which no test may contact.
@@ -66,7 +65,7 @@ export class TestApp {
   async stop() {
     await this.nest.close();
     await this.upstreamServer.close();
-    await this.dropDatabase();
+    await this.testDatabase.drop();
   }
 
   get<Provider>(type: Type<Provider>) {
