@@ -10,7 +10,7 @@ import type { SampleMarket } from './sample-market.js';
 
 const PATH_PREFIX = '/exchange';
 const STREAM_PATH = `${PATH_PREFIX}/ws/!miniTicker@arr`;
-const MAX_LISTED_RANK = 60;
+const DEFAULT_MAX_LISTED_RANK = 60;
 const FRAME_INTERVAL_MS = 1000;
 const CANDLE_DURATIONS_MS = {
   '5m': 5 * millisecondsInMinute,
@@ -25,6 +25,12 @@ const candleQuerySchema = z.object({
   limit: z.coerce.number().int().max(1000),
 });
 
+interface FakeExchangeOptions {
+  /** When false, the stream carries only what is passed to `sendFrame`. */
+  sendsFrames: boolean;
+  maxListedRank?: number;
+}
+
 /** Serves the top sample coins as USDT pairs, in the exchange's REST and stream formats. */
 export class FakeExchange implements FakeUpstream {
   /** Pairs that are listed with the status BREAK. */
@@ -32,13 +38,13 @@ export class FakeExchange implements FakeUpstream {
   private readonly streamServer = new WebSocketServer({ noServer: true, path: STREAM_PATH });
   private readonly listedCoins: SampleCoin[];
 
-  /** Without `sendsFrames`, the stream carries only what is passed to `sendFrame`. */
   constructor(
     private readonly market: SampleMarket,
-    private readonly options = { sendsFrames: true },
+    private readonly options: FakeExchangeOptions = { sendsFrames: true },
   ) {
+    const { maxListedRank = DEFAULT_MAX_LISTED_RANK } = options;
     this.listedCoins = market.coins.filter(
-      ({ rank, symbol }) => rank <= MAX_LISTED_RANK && symbol !== 'USDT',
+      ({ rank, symbol }) => rank <= maxListedRank && symbol !== 'USDT',
     );
   }
 
