@@ -19,6 +19,9 @@ export const AccessLevel = Reflector.createDecorator<'public' | 'premium'>();
 /** Admits guests. A token that is sent is still verified. */
 export const Public = (): CustomDecorator => AccessLevel('public');
 
+/** For a public route that needs its caller only for the rate limit: the session may be stale. */
+export const CacheSession = Reflector.createDecorator<void>();
+
 export const PremiumOnly = (): CustomDecorator => AccessLevel('premium');
 
 /** Throttles with 503 instead of 429, for writes that the app would drop on a 4xx. */

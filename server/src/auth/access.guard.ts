@@ -4,6 +4,7 @@ import type { FastifyReply } from 'fastify';
 import { ApiError } from '../api/api-error.js';
 import {
   AccessLevel,
+  CacheSession,
   type AuthenticatedRequest,
   SkipRateLimit,
   ThrottleAsUnavailable,
@@ -27,7 +28,10 @@ export class AccessGuard implements CanActivate {
     }
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
     const targets = [context.getHandler(), context.getClass()];
-    const { principal, error } = await this.sessions.authenticate(request.headers.authorization);
+    const mayCacheSession = this.reflector.get(CacheSession, context.getClass()) !== undefined;
+    const { principal, error } = mayCacheSession
+      ? await this.sessions.authenticateFromCache(request.headers.authorization)
+      : await this.sessions.authenticate(request.headers.authorization);
 
     const isRateLimited = this.reflector.get(SkipRateLimit, context.getClass()) === undefined;
     const retryAfterSeconds = isRateLimited

@@ -3,6 +3,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { subDays } from 'date-fns/subDays';
+import { LRUCache } from 'lru-cache';
 import { ApiError } from '../api/api-error.js';
 import type { Database } from '../database/database.js';
 import { JobRegistry } from '../jobs/job-registry.js';
@@ -11,6 +12,8 @@ import { SessionsRepository } from './sessions.repository.js';
 
 const TOKEN_BYTES = 32;
 const MAX_IDLE_DAYS = 180;
+const MAX_CACHED_SESSION_COUNT = 20_000;
+const CACHED_SESSION_TTL_MS = 10 * 60_000;
 
 /** A guest has neither a principal nor an error. */
 interface Authentication {
@@ -20,6 +23,11 @@ interface Authentication {
 
 @Injectable()
 export class SessionsService implements OnModuleInit {
+  private readonly principalsByHeaderHash = new LRUCache<string, Principal>({
+    max: MAX_CACHED_SESSION_COUNT,
+    ttl: CACHED_SESSION_TTL_MS,
+  });
+
   constructor(
     private readonly repository: SessionsRepository,
     private readonly jobs: JobRegistry,
@@ -66,6 +74,23 @@ export class SessionsService implements OnModuleInit {
       await this.repository.updateLastUsedAt(principal.sessionId, now);
     }
     return { principal };
+  }
+
+  /** May return a session that has since ended, so the result must grant no access. */
+  async authenticateFromCache(authorizationHeader: string | undefined): Promise<Authentication> {
+    if (authorizationHeader === undefined) {
+      return { principal: null };
+    }
+    const headerHash = hashToken(authorizationHeader);
+    const cachedPrincipal = this.principalsByHeaderHash.get(headerHash);
+    if (cachedPrincipal !== undefined) {
+      return { principal: cachedPrincipal };
+    }
+    const authentication = await this.authenticate(authorizationHeader);
+    if (authentication.principal !== null) {
+      this.principalsByHeaderHash.set(headerHash, authentication.principal);
+    }
+    return authentication;
   }
 }
 

@@ -2,7 +2,7 @@ import { Controller, Get, Param, Query, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { coinIdSchema } from '../api/common.schemas.js';
-import { Public } from '../auth/access.decorators.js';
+import { CacheSession, Public } from '../auth/access.decorators.js';
 import { CoinListCache } from './coin-list-cache.js';
 import { CoinLogosService } from './coin-logos.service.js';
 import {
@@ -16,6 +16,7 @@ import { CoinsService } from './coins.service.js';
 const LOGO_MAX_AGE_SECONDS = 30 * 24 * 60 * 60;
 
 @Public()
+@CacheSession()
 @Controller('coins')
 export class CoinsController {
   constructor(

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { BITCOIN, ETHEREUM, insertCoins } from '../support/coins.js';
 import { applyQuote } from '../support/prices.js';
 import { setUpTestApp } from '../support/test-app.js';
+import { createUser, getUser } from '../support/users.js';
 
 const app = setUpTestApp({ environment: { DATA_ATTRIBUTION: 'Data by Example' } });
 
@@ -55,5 +56,34 @@ describe('GET /coins', () => {
     await expect
       .poll(listCoins)
       .toMatchObject({ items: [{ priceUsd: '61000' }, { priceUsd: '3000' }] });
+  });
+});
+
+describe('GET /coins with a bearer token', () => {
+  async function createCachedThenRevokedSession() {
+    const user = await createUser(app);
+    await app.request(user).get('/coins').expect(200);
+    await app.request(user).delete('/auth/session').expect(204);
+    return user;
+  }
+
+  it('rejects an unknown token', async () => {
+    const response = await app.request({ token: 'unknown' }).get('/coins');
+
+    expect(response.body).toMatchObject({ statusCode: 401, code: 'session_unknown' });
+  });
+
+  it('does not read a cached session again', async () => {
+    const user = await createCachedThenRevokedSession();
+
+    const response = await app.request(user).get('/coins');
+
+    expect(response.status).toBe(200);
+  });
+
+  it('does not extend a cached session to private routes', async () => {
+    const user = await createCachedThenRevokedSession();
+
+    expect(await getUser(app, user)).toMatchObject({ statusCode: 401, code: 'session_unknown' });
   });
 });
