@@ -5,6 +5,10 @@ import type { PushMessage } from '@/services/push/push';
 
 export type SubscriptionChange = 'cancel' | 'expire' | 'renew';
 
+interface DeliveredPush extends PushMessage {
+  sequence: number;
+}
+
 interface StoryCommand {
   title?: string;
   summary?: string;
@@ -43,8 +47,8 @@ export class Controls {
     return this.sendCommand('POST', `store/${account}/${change}`);
   }
 
-  listPushes(token: string): Promise<{ items: PushMessage[] }> {
-    return this.sendCommand('GET', `pushes?token=${token}`);
+  listPushes(token: string, afterSequence = 0): Promise<{ items: DeliveredPush[] }> {
+    return this.sendCommand('GET', `pushes?token=${token}&after=${afterSequence}`);
   }
 
   pinPrice(coinId: string, priceUsd: number): Promise<void> {

@@ -6,17 +6,21 @@ const POLL_INTERVAL_MS = 1000;
 
 /** Emits each push that the fake gateway receives for this device from now on. */
 export function relayGatewayPushes(controls: Controls, push: FakePush): void {
-  let knownPushCount: number | undefined;
+  let lastSequence: number | undefined;
+
+  const relayNewPushes = async (): Promise<void> => {
+    const { pushToken, pushPermission } = useDevSettings.getState();
+    const { items } = await controls.listPushes(pushToken, lastSequence);
+    const isFirstPoll = lastSequence === undefined;
+    lastSequence = items.at(-1)?.sequence ?? lastSequence ?? 0;
+    if (!isFirstPoll && pushPermission !== 'denied') {
+      items.forEach((message) => push.emitMessage(message));
+    }
+  };
 
   const pollGateway = async (): Promise<void> => {
     // While the server is unreachable, pushes wait for a later poll, as they would on a phone.
-    const pushes = await controls.listPushes(useDevSettings.getState().pushToken).catch(() => null);
-    if (pushes !== null) {
-      pushes.items
-        .slice(knownPushCount ?? Infinity)
-        .forEach((message) => push.emitMessage(message));
-      knownPushCount = pushes.items.length;
-    }
+    await relayNewPushes().catch(() => {});
     setTimeout(pollGateway, POLL_INTERVAL_MS);
   };
   setTimeout(pollGateway, POLL_INTERVAL_MS);

@@ -61,6 +61,10 @@ export function findExtremes(points: ChartPoint[]): { low: ChartPoint; high: Cha
   };
 }
 
+export function insertPoint(points: ChartPoint[], point: ChartPoint): ChartPoint[] {
+  return [...points, point].sort((left, right) => left.time - right.time);
+}
+
 export function isFalling(points: ChartPoint[]): boolean {
   return (points.at(-1)?.value ?? 0) < (points[0]?.value ?? 0);
 }

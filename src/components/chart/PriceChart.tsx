@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { type ChartPoint, insertPoint } from '@/domain/chart';
 import type { PriceHistoryQuery } from '@/hooks/market/usePriceHistory';
 import { UsdChart, type UsdChartProps } from './UsdChart';
 
 interface PriceChartProps extends Omit<UsdChartProps, 'points'> {
   query: PriceHistoryQuery;
+  /** A price that the line must pass through, although the sampled history may lack it. */
+  extraPoint?: ChartPoint;
 }
 
 /** The chart of a `usePriceHistory` query, with its loading, backfill and error states. */
-export function PriceChart({ query, ...chartProps }: PriceChartProps): ReactNode {
+export function PriceChart({ query, extraPoint, ...chartProps }: PriceChartProps): ReactNode {
   const { t } = useTranslation();
   const skeleton = (
     <Skeleton>
@@ -24,7 +27,7 @@ export function PriceChart({ query, ...chartProps }: PriceChartProps): ReactNode
         <>
           <UsdChart
             precision="price"
-            points={points}
+            points={extraPoint ? insertPoint(points, extraPoint) : points}
             emptyMessage={isBackfilling ? t('chart.backfilling') : undefined}
             {...chartProps}
           />

@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useActionOnReturn } from '@/hooks/app/useActionOnReturn';
 import type { SignInPrompt } from '@/navigation/routes';
 import { useIsSignedIn } from './useSession';
 
@@ -12,30 +12,15 @@ export function useSignedInAction<Argument = void>(
   getPrompt: (argument: Argument) => SignInPrompt,
 ): (argument: Argument) => void {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const isSignedIn = useIsSignedIn();
-  const pendingCall = useRef<{ argument: Argument } | null>(null);
-
-  const resumePendingCall = useEffectEvent(() => {
-    const call = pendingCall.current;
-    pendingCall.current = null;
-    if (call !== null && isSignedIn) {
-      action(call.argument);
-    }
-  });
-
-  useEffect(() => {
-    if (isFocused) {
-      resumePendingCall();
-    }
-  }, [isFocused]);
+  const deferAction = useActionOnReturn(action, isSignedIn);
 
   return (argument) => {
     if (isSignedIn) {
       action(argument);
       return;
     }
-    pendingCall.current = { argument };
+    deferAction(argument);
     navigation.navigate('SignIn', getPrompt(argument));
   };
 }

@@ -25,7 +25,7 @@ export function usePushPermission(): PushPermissionControl {
   const requestPermission = async (): Promise<PushPermission> => {
     try {
       const answer = await push.requestPermission();
-      queryClient.setQueryData(QUERY_KEY, answer);
+      await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
       return answer;
     } catch (error) {
       crashReporter.recordError(error);

@@ -6,7 +6,8 @@ import type { Push, PushMessage, PushPermission, PushToken } from './push';
 const ANDROID_CHANNEL_IDS = ['alerts', 'stories'] as const;
 
 export function createNativePush(): Push {
-  // In the foreground the app shows its own banner instead of the system's.
+  // In the foreground the app shows its own banner instead of the system's. Android skips this
+  // handler for our data-only messages: it shows nothing, and still reports them to `onMessage`.
   Notifications.setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({
@@ -68,8 +69,14 @@ async function createAndroidChannels(): Promise<void> {
   }
 }
 
-function toPushPermission({ status }: Notifications.NotificationPermissionsStatus): PushPermission {
-  return status;
+/** Android 13 reports the status `denied` before its first prompt, so `canAskAgain` decides. */
+function toPushPermission({
+  status,
+  canAskAgain,
+  granted,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  const canPrompt = canAskAgain && !granted;
+  return canPrompt ? 'undetermined' : status;
 }
 
 function toPushToken({ data }: Notifications.DevicePushToken): PushToken {

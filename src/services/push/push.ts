@@ -18,6 +18,7 @@ export interface Push {
   getPermission(): Promise<PushPermission>;
   requestPermission(): Promise<PushPermission>;
   getToken(): Promise<PushToken>;
+  /** Also reports the result of each `getToken` call, so `handler` must not call `getToken`. */
   onTokenChange(handler: (token: PushToken) => void): Unsubscribe;
   /** Reports a push that arrives while the app is in the foreground. */
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
