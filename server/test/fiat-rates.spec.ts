@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { setUpMarketApp } from './support/market.js';
 
 const { app, faults } = setUpMarketApp();
@@ -38,6 +38,22 @@ describe('GET /fiat-rates', () => {
       ],
       date: '2027-01-07',
     });
+  });
+
+  it.each([
+    [23, { currency: 'EUR', unitsPerUsd: '0.5', unitsPerUsd24hAgo: '0.8' }],
+    [24, { currency: 'EUR', unitsPerUsd: '0.5' }],
+  ])('lists a rate %i hours after it changed as %j', async (elapsedHours, expectedRate) => {
+    vi.useFakeTimers({ toFake: ['Date'] });
+    serveRates('2027-01-06', { USD: '1.25' });
+    await pollRates();
+    serveRates('2027-01-07', { USD: '2' });
+    await pollRates();
+    vi.setSystemTime(Date.now() + elapsedHours * 3_600_000);
+
+    const { items } = await pollRates();
+
+    expect(items).toContainEqual(expectedRate);
   });
 
   it('skips rows with an unknown currency or an invalid rate', async () => {

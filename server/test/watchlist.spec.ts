@@ -42,6 +42,17 @@ describe('POST /watch', () => {
     ]);
   });
 
+  it('lists an item with an earlier addedAt first', async () => {
+    await postWatchItem({ quoteCurrency: 'USD' });
+
+    await postWatchItem({ quoteCurrency: 'EUR', addedAt: '2026-01-15T10:00:00.000Z' });
+
+    expect(await listWatchItems(user)).toMatchObject([
+      { quoteCurrency: 'EUR' },
+      { quoteCurrency: 'USD' },
+    ]);
+  });
+
   it('stores a pair once under concurrent requests', async () => {
     await Promise.all([postWatchItem(), postWatchItem(), postWatchItem()]);
 
@@ -52,6 +63,7 @@ describe('POST /watch', () => {
     [{ coinId: 'missing' }, 'coinId'],
     [{ coinId: 'a\0b' }, 'coinId'],
     [{ quoteCurrency: 'XYZ' }, 'quoteCurrency'],
+    [{ addedAt: '0000-01-01T00:00:00.000Z' }, 'addedAt'],
   ])('rejects %j by naming %s', async (overrides, field) => {
     const response = await postWatchItem(overrides);
 

@@ -1,64 +1,53 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { CoinRow } from '@/components/market/CoinRow';
-import { NoCoinsFound } from '@/components/market/NoCoinsFound';
-import { Divider } from '@/components/ui/Divider';
-import { PullToRefresh } from '@/components/ui/PullToRefresh';
-import { QueryContent } from '@/components/ui/QueryContent';
-import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
+import { AddPairButton } from '@/components/market/AddPairButton';
+import { AllCoins } from '@/components/market/AllCoins';
+import { Watchlist } from '@/components/market/Watchlist';
 import { Screen } from '@/components/ui/Screen';
-import { SearchInput } from '@/components/ui/SearchInput';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { searchCoins } from '@/domain/coin-search';
-import { useSignedInAction } from '@/hooks/account/useSignedInAction';
+import { DEFAULT_COIN_SORT } from '@/domain/coin-sort';
 import { useCoinList } from '@/hooks/market/useCoins';
-import { useAddWatchItem, useWatchlist } from '@/hooks/market/useWatchlist';
-import type { Coin } from '@/services/api/schema';
+
+const LIST_NAMES = ['allCoins', 'watchlist'] as const;
+
+type ListName = (typeof LIST_NAMES)[number];
 
 export function MarketsScreen(): ReactNode {
   const { t } = useTranslation(['market', 'common']);
-  const [searchText, setSearchText] = useState('');
+  const [listName, setListName] = useState<ListName>('allCoins');
+  const [sort, setSort] = useState(DEFAULT_COIN_SORT);
   const coinList = useCoinList();
-  const starredIds = new Set(useWatchlist().data?.map((item) => item.coinId));
-  const addWatchItem = useAddWatchItem();
-  const starCoin = useSignedInAction(
-    (coin: Coin) => addWatchItem({ coinId: coin.id, quoteCurrency: 'USD' }),
-    (coin) => ({ reason: 'star', coinName: coin.name }),
-  );
 
   return (
     <Screen isTab>
-      <TabHeader title={t('common:tabs.Markets')} />
-      <StaleDataBanner query={coinList} />
-      <View style={styles.controls}>
-        <SearchInput label={t('search.label')} value={searchText} onChangeText={setSearchText} />
-      </View>
-      <Divider />
-      <QueryContent query={coinList} skeleton={<RowsSkeleton />}>
-        {({ items }) => (
-          <FlashList
-            data={searchCoins(items, searchText)}
-            keyExtractor={(coin) => coin.id}
-            renderItem={({ item }) => (
-              <CoinRow coin={item} isStarred={starredIds.has(item.id)} onStarPress={starCoin} />
-            )}
-            ItemSeparatorComponent={Divider}
-            ListEmptyComponent={<NoCoinsFound onClearSearch={() => setSearchText('')} />}
-            refreshControl={<PullToRefresh onRefresh={coinList.refetch} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
+      <TabHeader title={t('common:tabs.Markets')}>
+        {listName === 'watchlist' && <AddPairButton />}
+      </TabHeader>
+      <View style={styles.header}>
+        <StaleDataBanner query={coinList} />
+        <View style={styles.listSelector}>
+          <SegmentedControl
+            label={t('lists.label')}
+            options={LIST_NAMES.map((name) => ({ value: name, label: t(`lists.${name}`) }))}
+            value={listName}
+            onChange={setListName}
           />
-        )}
-      </QueryContent>
+        </View>
+      </View>
+      {listName === 'allCoins' ? (
+        <AllCoins sort={sort} onSortChange={setSort} />
+      ) : (
+        <Watchlist onBrowseCoins={() => setListName('allCoins')} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  controls: { paddingHorizontal: theme.spacing.gutter, paddingBottom: theme.spacing.xs },
+  header: { gap: theme.spacing.xs },
+  listSelector: { paddingHorizontal: theme.spacing.gutter },
 }));

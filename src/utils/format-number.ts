@@ -6,6 +6,7 @@ export const MISSING_VALUE = '—';
 
 const MINUS_SIGN = '−';
 const MAX_QUANTITY_DECIMAL_PLACES = 8;
+const RATIO_SIGNIFICANT_DIGITS = 5;
 const COMPACT_SUFFIXES = ['', 'K', 'M', 'B', 'T'];
 
 export interface DecimalPlaces {
@@ -59,6 +60,12 @@ export function formatDecimal(
 /** Formats a coin quantity or a count, with as many decimal places as it has. */
 export function formatQuantity(value: BigSource): string {
   return formatDecimal(value, { min: 0, max: MAX_QUANTITY_DECIMAL_PLACES });
+}
+
+/** Formats one coin's price in another, like `0.030902` or `32.361`. */
+export function formatRatio(value: BigSource): string {
+  const places = Math.max(2, RATIO_SIGNIFICANT_DIGITS - 1 - Big(value).e);
+  return formatDecimal(value, { min: places, max: places });
 }
 
 export function formatPercent(

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../database/database.js';
-import { type FiatRateRow, fiatRates } from './fiat-rates.tables.js';
+import { type FiatRateRow, fiatRates, type PublishedRate } from './fiat-rates.tables.js';
 
 @Injectable()
 export class FiatRatesRepository {
@@ -16,14 +16,20 @@ export class FiatRatesRepository {
   }
 
   /** A rate never replaces one with a later date. */
-  async saveRates(rates: FiatRateRow[]): Promise<void> {
+  async saveRates(rates: PublishedRate[]): Promise<void> {
     await this.database
       .insert(fiatRates)
       .values(rates)
       .onConflictDoUpdate({
         target: fiatRates.currency,
-        set: { unitsPerUsd: sql`excluded.units_per_usd`, date: sql`excluded.date` },
-        setWhere: sql`excluded.date >= ${fiatRates.date}`,
+        set: {
+          unitsPerUsd: sql`excluded.units_per_usd`,
+          date: sql`excluded.date`,
+          previousUnitsPerUsd: sql`${fiatRates.unitsPerUsd}`,
+          replacedAt: new Date(),
+        },
+        setWhere: sql`excluded.date >= ${fiatRates.date}
+          AND (excluded.date, excluded.units_per_usd) <> (${fiatRates.date}, ${fiatRates.unitsPerUsd})`,
       });
   }
 }

@@ -3,7 +3,8 @@ import { decimalSchema } from '../api/common.schemas.js';
 import { fiatCurrencySchema } from './currencies.js';
 
 const fiatRateSchema = z
-  .object({ currency: fiatCurrencySchema, unitsPerUsd: decimalSchema })
+  .object({ currency: fiatCurrencySchema, unitsPerUsd: decimalSchema,
+ unitsPerUsd24hAgo: decimalSchema.optional().describe('Present for 24 hours after the rate replaced an earlier one.') })
   .meta({ id: 'FiatRate' });
 
 export const fiatRatesSchema = z
@@ -13,4 +14,5 @@ export const fiatRatesSchema = z
   })
   .meta({ id: 'FiatRates' });
 
+export type FiatRate = z.infer<typeof fiatRateSchema>;
 export type FiatRates = z.infer<typeof fiatRatesSchema>;

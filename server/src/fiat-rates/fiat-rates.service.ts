@@ -5,11 +5,13 @@ import { SourceHealthService } from '../health/source-health.service.js';
 import { requestBytes } from '../http-client/http-client.js';
 import { JobRegistry } from '../jobs/job-registry.js';
 import { FiatRatesRepository } from './fiat-rates.repository.js';
-import type { FiatRates } from './fiat-rates.schemas.js';
+import type { FiatRate, FiatRates } from './fiat-rates.schemas.js';
+import type { FiatRateRow } from './fiat-rates.tables.js';
 import { parseReferenceRates } from './parse-reference-rates.js';
 
 const SOURCE_NAME = 'fiat-rates';
 const POLL_INTERVAL_MS = 15 * 60_000;
+const DAY_MS = 24 * 60 * 60_000;
 const MAX_RESPONSE_BYTES = 256 * 1024;
 
 @Injectable()
@@ -35,9 +37,8 @@ export class FiatRatesService implements OnModuleInit {
 
   async listRates(): Promise<FiatRates> {
     const rows = await this.repository.listRates();
-    const rates = rows.map(({ currency, unitsPerUsd }) => ({ currency, unitsPerUsd }));
     return {
-      items: [{ currency: 'USD', unitsPerUsd: '1' }, ...rates],
+      items: [{ currency: 'USD', unitsPerUsd: '1' }, ...rows.map(toFiatRate)],
       date: rows[0]?.date ?? null,
     };
   }
@@ -46,4 +47,12 @@ export class FiatRatesService implements OnModuleInit {
     const response = await requestBytes({ url, signal, maxContentLength: MAX_RESPONSE_BYTES });
     await this.repository.saveRates(parseReferenceRates(response.data.toString()));
   }
+}
+
+function toFiatRate({ currency, unitsPerUsd, previousUnitsPerUsd, replacedAt }: FiatRateRow): FiatRate {
+  const wasReplacedRecently = replacedAt !== null && Date.now() - replacedAt.getTime() < DAY_MS;
+  if (previousUnitsPerUsd === null || !wasReplacedRecently) {
+    return { currency, unitsPerUsd };
+  }
+  return { currency, unitsPerUsd, unitsPerUsd24hAgo: previousUnitsPerUsd };
 }

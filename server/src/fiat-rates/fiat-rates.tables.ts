@@ -7,6 +7,10 @@ export const fiatRates = pgTable('fiat_rates', {
   unitsPerUsd: numeric().notNull(),
   /** The source's publication date. */
   date: date().notNull(),
+  /** The rate that applied until `replacedAt`. */
+  previousUnitsPerUsd: numeric(),
+  replacedAt: TIMESTAMP(),
 });
 
 export type FiatRateRow = typeof fiatRates.$inferSelect;
+export type PublishedRate = Pick<FiatRateRow, 'currency' | 'unitsPerUsd' | 'date'>;

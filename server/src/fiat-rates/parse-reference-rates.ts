@@ -3,7 +3,7 @@ import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import { createValidRowsSchema, positiveDecimalSchema } from '../http-client/upstream.schemas.js';
 import { fiatCurrencySchema } from './currencies.js';
-import type { FiatRateRow } from './fiat-rates.tables.js';
+import type { PublishedRate } from './fiat-rates.tables.js';
 
 const RATE_SIGNIFICANT_DIGITS = 10;
 
@@ -20,7 +20,7 @@ const daySchema = z.object({ time: z.iso.date(), Cube: createValidRowsSchema(eur
 const documentSchema = z.object({ Envelope: z.object({ Cube: z.object({ Cube: daySchema }) }) });
 
 /** Converts the ECB's daily XML, which holds units per euro, to units per US dollar. */
-export function parseReferenceRates(xml: string): FiatRateRow[] {
+export function parseReferenceRates(xml: string): PublishedRate[] {
   const document = documentSchema.parse(xmlParser.parse(xml));
   const { time: date, Cube: euroRates } = document.Envelope.Cube.Cube;
   const usdPerEuro = euroRates.find(({ currency }) => currency === 'USD')?.rate;

@@ -6,6 +6,10 @@ export const watchItemInputSchema = z
   .object({
     coinId: coinIdSchema,
     quoteCurrency: z.enum(QUOTE_CURRENCIES).meta({ id: 'QuoteCurrency' }),
+    addedAt: dateTimeSchema
+      .refine((text) => Date.parse(text) >= 0, { error: 'must not be before 1970' })
+      .optional()
+      .describe('Defaults to now. Undo sends the earlier value, which restores the position.'),
   })
   .meta({ id: 'WatchItemInput' });
 

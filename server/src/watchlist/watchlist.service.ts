@@ -21,7 +21,7 @@ export class WatchlistService {
   }
 
   /** Returns the existing item when the user already watches the pair. */
-  addItem(userId: string, { coinId, quoteCurrency }: WatchItemInput): Promise<WatchItem> {
+  addItem(userId: string, { coinId, quoteCurrency, addedAt }: WatchItemInput): Promise<WatchItem> {
     return this.database.transaction(async (transaction) => {
       await lockUser(transaction, userId);
       const rows = await this.repository.listItems(userId, transaction);
@@ -37,7 +37,7 @@ export class WatchlistService {
           `A watchlist holds at most ${MAX_WATCH_ITEM_COUNT} items`,
         );
       }
-      const item = { userId, coinId, quoteCurrency, addedAt: new Date() };
+      const item = { userId, coinId, quoteCurrency, addedAt: new Date(addedAt ?? Date.now()) };
       return toWatchItem(await this.repository.insertItem(item, transaction));
     });
   }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useActionOnReturn } from '@/hooks/app/useActionOnReturn';
 import type { SignInPrompt } from '@/navigation/routes';
 import { useIsSignedIn } from './useSession';
@@ -15,12 +16,12 @@ export function useSignedInAction<Argument = void>(
   const isSignedIn = useIsSignedIn();
   const deferAction = useActionOnReturn(action, isSignedIn);
 
-  return (argument) => {
+  return useCallback((argument) => {
     if (isSignedIn) {
       action(argument);
       return;
     }
     deferAction(argument);
     navigation.navigate('SignIn', getPrompt(argument));
-  };
+  }, [action, deferAction, getPrompt, isSignedIn, navigation]);
 }

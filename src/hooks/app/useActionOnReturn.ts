@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
 /**
  * Returns a function that defers `action` until the calling screen is focused again. The call is
@@ -26,7 +26,7 @@ export function useActionOnReturn<Argument>(
     }
   }, [isFocused]);
 
-  return (argument) => {
+  return useCallback((argument) => {
     pendingCall.current = { argument };
-  };
+  }, []);
 }

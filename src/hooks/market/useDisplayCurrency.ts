@@ -17,16 +17,21 @@ export interface DisplayCurrency {
   availableCurrencies: FiatCurrency[];
 }
 
-export function useDisplayCurrency(): DisplayCurrency {
+/** Returns only USD until the rates are loaded. */
+export function useFiatRates(): FiatRate[] {
   const { api } = useRuntime();
-  const chosenCurrency = usePreferencesStore((state) => state.displayCurrency);
   const { data } = useQuery({
     queryKey: ['fiat-rates'],
     queryFn: () => api.request('GET /fiat-rates'),
     staleTime: RATES_STALE_TIME_MS,
     meta: { isEssential: true },
   });
-  const fiatRates = data?.items ?? USD_ONLY;
+  return data?.items ?? USD_ONLY;
+}
+
+export function useDisplayCurrency(): DisplayCurrency {
+  const chosenCurrency = usePreferencesStore((state) => state.displayCurrency);
+  const fiatRates = useFiatRates();
 
   return useMemo(() => {
     const rates: RateTable = Object.fromEntries(

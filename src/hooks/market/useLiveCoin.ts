@@ -35,3 +35,15 @@ export function useIsPriceDelayed(updatedAt: string | undefined): boolean {
   );
   return isOffline || isTooOld;
 }
+
+/** True while offline, and once every price of `coins` is too old. A tick re-renders nothing. */
+export function useAreAllPricesDelayed(coins: Coin[]): boolean {
+  const isOffline = useIsOffline();
+  const areAllTooOld = useServerClock((now) => {
+    const ticksById = useLivePriceStore.getState();
+    return coins.every((coin) =>
+      isPriceDelayed(mergePriceTick(coin, ticksById[coin.id]).updatedAt, now),
+    );
+  });
+  return isOffline || (coins.length > 0 && areAllTooOld);
+}

@@ -1,24 +1,29 @@
 import Big from 'big.js';
 import { useEffect, useState } from 'react';
 import { type Direction, getDirection } from '@/domain/price';
-import type { Coin } from '@/services/api/schema';
 
 const TINT_DURATION_MS = 500;
 
-interface ObservedPrice extends Pick<Coin, 'id' | 'priceUsd'> {
+export interface ObservedPrice {
+  /** Identifies the coin or pair that `price` belongs to. */
+  id: string;
+  price: string | null;
+}
+
+interface Observation extends ObservedPrice {
   direction: Direction;
 }
 
-/** Returns the direction of the coin's latest price change for a moment, and otherwise `flat`. */
-export function useTickDirection({ id, priceUsd }: Coin): Direction {
-  const [observed, setObserved] = useState<ObservedPrice>({ id, priceUsd, direction: 'flat' });
+/** Returns the direction of the latest price change for a moment, and otherwise `flat`. */
+export function useTickDirection({ id, price }: ObservedPrice): Direction {
+  const [observed, setObserved] = useState<Observation>({ id, price, direction: 'flat' });
 
-  if (observed.id !== id || observed.priceUsd !== priceUsd) {
+  if (observed.id !== id || observed.price !== price) {
     // A recycled list row receives another coin, which is not a price change.
-    const previousPrice = observed.id === id ? observed.priceUsd : null;
+    const previousPrice = observed.id === id ? observed.price : null;
     const change =
-      previousPrice === null || priceUsd === null ? 0 : Big(priceUsd).minus(previousPrice);
-    setObserved({ id, priceUsd, direction: getDirection(change) });
+      previousPrice === null || price === null ? 0 : Big(price).minus(previousPrice);
+    setObserved({ id, price, direction: getDirection(change) });
   }
 
   useEffect(() => {

@@ -1,0 +1,72 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+import { Divider } from '@/components/ui/Divider';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { Text } from '@/components/ui/Text';
+import { getWatchKey, isStarItem } from '@/domain/watchlist';
+import { useCoinsByIds } from '@/hooks/market/useCoins';
+import { useAreAllPricesDelayed } from '@/hooks/market/useLiveCoin';
+import { useRemoveWatchItem } from '@/hooks/market/useRemoveWatchItem';
+import type { WatchItemInput } from '@/services/api/schema';
+import { DataAttribution } from './DataAttribution';
+import { PriceListHeader } from './PriceListHeader';
+import { WatchRow } from './WatchRow';
+
+interface WatchRowsProps {
+  items: WatchItemInput[];
+  onRefresh: () => Promise<unknown>;
+}
+
+export function WatchRows({ items, onRefresh }: WatchRowsProps): ReactNode {
+  const { t } = useTranslation('market');
+  const listRef = useRef<FlashListRef<WatchItemInput>>(null);
+  const removeItem = useRemoveWatchItem();
+  const coins = useCoinsByIds(useMemo(() => items.map((item) => item.coinId), [items]));
+  const coinsById = new Map(coins.map((coin) => [coin.id, coin]));
+  const isDelayed = useAreAllPricesDelayed(coins);
+  const titleKey = items.every(isStarItem) ? 'coins.count' : 'watchlist.countWithPairs';
+  useScrollToTop(listRef);
+
+  return (
+    <>
+      <PriceListHeader title={t(titleKey, { count: items.length })} isDelayed={isDelayed} />
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={getWatchKey}
+        renderItem={({ item }) => (
+          <WatchRow
+            item={item}
+            coin={coinsById.get(item.coinId)}
+            isListDelayed={isDelayed}
+            onRemove={removeItem}
+          />
+        )}
+        ItemSeparatorComponent={Divider}
+        ListFooterComponent={WatchRowsFooter}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </>
+  );
+}
+
+function WatchRowsFooter(): ReactNode {
+  const { t } = useTranslation('market');
+  return (
+    <>
+      <Divider />
+      <Text size="xs" color="textMuted" align="center" style={styles.hint}>
+        {t('watchlist.swipeHint')}
+      </Text>
+      <DataAttribution />
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  hint: { paddingHorizontal: theme.spacing.gutter, paddingTop: theme.spacing.md },
+}));
