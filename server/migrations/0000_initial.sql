@@ -121,7 +121,9 @@ CREATE TABLE "entitlements" (
 CREATE TABLE "fiat_rates" (
 	"currency" text PRIMARY KEY NOT NULL,
 	"units_per_usd" numeric NOT NULL,
-	"date" date NOT NULL
+	"date" date NOT NULL,
+	"previous_units_per_usd" numeric,
+	"replaced_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "source_statuses" (

@@ -14,6 +14,17 @@ export function mergePriceTick(coin: Coin, tick: PriceTick | undefined): Coin {
   return tick !== undefined && tick.updatedAt >= coin.updatedAt ? { ...coin, ...tick } : coin;
 }
 
+/** A tick carries no extremes, so the polled ones are widened to include the live price. */
+export function getDayRange({ priceUsd, high24h, low24h }: Coin): Pick<Coin, 'high24h' | 'low24h'> {
+  if (priceUsd === null) {
+    return { high24h, low24h };
+  }
+  return {
+    high24h: high24h !== null && Big(priceUsd).gt(high24h) ? priceUsd : high24h,
+    low24h: low24h !== null && Big(priceUsd).lt(low24h) ? priceUsd : low24h,
+  };
+}
+
 /** Returns null when a value is unknown or `from` is zero, because the percentage is undefined. */
 export function calculatePercentChange(from: BigSource | null, to: BigSource | null): Big | null {
   if (from === null || to === null || Big(from).eq(0)) {

@@ -1,4 +1,5 @@
 import { date, numeric, pgTable, text } from 'drizzle-orm/pg-core';
+import { timestamptz } from '../database/columns.js';
 import { FIAT_CURRENCIES } from './currencies.js';
 
 /** The latest rate of each currency other than USD. */
@@ -9,7 +10,7 @@ export const fiatRates = pgTable('fiat_rates', {
   date: date().notNull(),
   /** The rate that applied until `replacedAt`. */
   previousUnitsPerUsd: numeric(),
-  replacedAt: TIMESTAMP(),
+  replacedAt: timestamptz(),
 });
 
 export type FiatRateRow = typeof fiatRates.$inferSelect;

@@ -8,7 +8,7 @@ import { type ChartGeometry, type ChartPoint, findNearestPoint } from '@/domain/
 import { ChartLabel } from './ChartLabel';
 
 const DRAG_ACTIVATION_DISTANCE = 6;
-const MARKER_HIT_DISTANCE = 10;
+const MARKER_HIT_DISTANCE = { drag: 10, tap: 22 };
 
 export interface ChartMarker {
   time: number;
@@ -16,6 +16,7 @@ export interface ChartMarker {
   value?: number;
   /** Shown while the cursor is over the marker. */
   label?: string;
+  onPress?: () => void;
 }
 
 export interface ChartFormatters {
@@ -31,7 +32,7 @@ interface ChartCursorProps extends ChartFormatters {
   height: number;
 }
 
-/** Covers a chart and shows the value and time under a horizontal drag. */
+/** Covers a chart, shows the value and time under a horizontal drag, and reports taps on markers. */
 export function ChartCursor(props: ChartCursorProps): ReactNode {
   const [dragX, setDragX] = useState<number | null>(null);
   const drag = useMemo(
@@ -43,13 +44,28 @@ export function ChartCursor(props: ChartCursorProps): ReactNode {
         .onFinalize(() => setDragX(null)),
     [],
   );
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(DRAG_ACTIVATION_DISTANCE)
+    .onStart((position) => findTappedMarker(props, position)?.onPress?.());
   return (
-    <GestureDetector gesture={drag} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View collapsable={false} style={styles.overlay}>
         {dragX !== null && <CursorReadout dragX={dragX} {...props} />}
       </View>
     </GestureDetector>
   );
+}
+
+function findTappedMarker(
+  { points, markers, geometry }: ChartCursorProps,
+  { x, y }: { x: number; y: number },
+): ChartMarker | undefined {
+  const { scaleTime, scaleValue } = geometry;
+  const hitMarkers = markers.filter(({ time, value = findNearestPoint(points, time).value }) =>
+    Math.hypot(scaleTime(time) - x, scaleValue(value) - y) <= MARKER_HIT_DISTANCE.tap,
+  );
+  return hitMarkers.length > 0 ? findNearestPoint(hitMarkers, scaleTime.invert(x)) : undefined;
 }
 
 function CursorReadout({
@@ -66,7 +82,7 @@ function CursorReadout({
   const { scaleTime, scaleValue } = geometry;
   const point = findNearestPoint(points, scaleTime.invert(dragX));
   const x = scaleTime(point.time);
-  const marker = markers.find(({ time }) => Math.abs(scaleTime(time) - x) <= MARKER_HIT_DISTANCE);
+  const marker = markers.find(({ time }) => Math.abs(scaleTime(time) - x) <= MARKER_HIT_DISTANCE.drag);
   return (
     <>
       <Svg width={width} height={height}>

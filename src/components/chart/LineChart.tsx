@@ -105,6 +105,9 @@ function ChartPlot({
     { point: high, top: scaleValue(high.value) - LABEL_HEIGHT },
     { point: low, top: scaleValue(low.value) + 3 },
   ];
+  const [startTime = 0] = scaleTime.domain();
+  // A marker before the first point has no position on the line, unless it has its own value.
+  const shownMarkers = markers.filter(({ time, value }) => value !== undefined || time >= startTime);
   const trendColor = isFalling(points) ? 'negative' : 'positive';
 
   return (
@@ -136,7 +139,7 @@ function ChartPlot({
             strokeDasharray={DASH_PATTERN}
           />
         )}
-        {markers.map((marker, index) => (
+        {shownMarkers.map((marker, index) => (
           <Circle
             key={index}
             cx={Math.min(Math.max(scaleTime(marker.time), MARKER_RADIUS), width - MARKER_RADIUS)}
@@ -165,7 +168,7 @@ function ChartPlot({
       )}
       <ChartCursor
         points={points}
-        markers={markers}
+        markers={shownMarkers}
         geometry={geometry}
         width={width}
         height={height}

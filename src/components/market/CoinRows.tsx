@@ -1,9 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider } from '@/components/ui/Divider';
-import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import type { FlatList } from 'react-native';
 import { searchCoins } from '@/domain/coin-search';
 import { type CoinSort, sortCoins } from '@/domain/coin-sort';
 import { useCoinStars } from '@/hooks/market/useCoinStars';
@@ -12,6 +10,7 @@ import { useAreAllPricesDelayed } from '@/hooks/market/useLiveCoin';
 import type { Coin } from '@/services/api/schema';
 import { CoinRow } from './CoinRow';
 import { DataAttribution } from './DataAttribution';
+import { PriceList } from './PriceList';
 import { PriceListHeader } from './PriceListHeader';
 
 interface CoinRowsProps {
@@ -31,7 +30,7 @@ export function CoinRows({
   onRefresh,
 }: CoinRowsProps): ReactNode {
   const { t } = useTranslation('market');
-  const listRef = useRef<FlashListRef<Coin>>(null);
+  const listRef = useRef<FlatList<Coin>>(null);
   const { starredIds, changeStar } = useCoinStars();
   const isDelayed = useAreAllPricesDelayed(coins);
   const { value: stableCoins, touchHandlers } = useFrozenWhileTouched(coins);
@@ -48,7 +47,7 @@ export function CoinRows({
       {isDelayed && (
         <PriceListHeader isDelayed title={t('coins.count', { count: shownCoins.length })} />
       )}
-      <FlashList
+      <PriceList
         ref={listRef}
         data={shownCoins}
         keyExtractor={(coin) => coin.id}
@@ -60,11 +59,9 @@ export function CoinRows({
             isListDelayed={isDelayed}
           />
         )}
-        ItemSeparatorComponent={Divider}
         ListEmptyComponent={emptyState}
         ListFooterComponent={shownCoins.length > 0 ? DataAttribution : null}
-        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-        maintainVisibleContentPosition={{ disabled: true }}
+        onRefresh={onRefresh}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         {...touchHandlers}

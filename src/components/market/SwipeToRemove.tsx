@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -17,6 +17,7 @@ interface SwipeToRemoveProps {
 /** Calls `onRemove` when the row is released after a left swipe that reveals the whole label. */
 export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   const handleSwipe = (): void => {
     // The row stays mounted when the removal fails at once, and must not stay open then.
     swipeableRef.current?.close();
@@ -27,9 +28,11 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
       ref={swipeableRef}
       rightThreshold={ACTION_WIDTH}
       renderRightActions={() => <RemoveAction />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={handleSwipe}
+      onSwipeableWillClose={() => setIsSwiping(false)}
     >
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, isSwiping && styles.swipedContent]}>{children}</View>
     </Swipeable>
   );
 }
@@ -50,6 +53,8 @@ function RemoveAction(): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   content: { backgroundColor: theme.colors.canvas },
+  // The release that ends a swipe must not also press the row.
+  swipedContent: { pointerEvents: 'none' },
   action: {
     flex: 1,
     alignItems: 'flex-end',

@@ -1,10 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Divider } from '@/components/ui/Divider';
-import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Text } from '@/components/ui/Text';
 import { getWatchKey, isStarItem } from '@/domain/watchlist';
 import { useCoinsByIds } from '@/hooks/market/useCoins';
@@ -12,6 +11,7 @@ import { useAreAllPricesDelayed } from '@/hooks/market/useLiveCoin';
 import { useRemoveWatchItem } from '@/hooks/market/useRemoveWatchItem';
 import type { WatchItemInput } from '@/services/api/schema';
 import { DataAttribution } from './DataAttribution';
+import { PriceList } from './PriceList';
 import { PriceListHeader } from './PriceListHeader';
 import { WatchRow } from './WatchRow';
 
@@ -22,7 +22,7 @@ interface WatchRowsProps {
 
 export function WatchRows({ items, onRefresh }: WatchRowsProps): ReactNode {
   const { t } = useTranslation('market');
-  const listRef = useRef<FlashListRef<WatchItemInput>>(null);
+  const listRef = useRef<FlatList<WatchItemInput>>(null);
   const removeItem = useRemoveWatchItem();
   const coins = useCoinsByIds(useMemo(() => items.map((item) => item.coinId), [items]));
   const coinsById = new Map(coins.map((coin) => [coin.id, coin]));
@@ -33,7 +33,7 @@ export function WatchRows({ items, onRefresh }: WatchRowsProps): ReactNode {
   return (
     <>
       <PriceListHeader title={t(titleKey, { count: items.length })} isDelayed={isDelayed} />
-      <FlashList
+      <PriceList
         ref={listRef}
         data={items}
         keyExtractor={getWatchKey}
@@ -45,10 +45,8 @@ export function WatchRows({ items, onRefresh }: WatchRowsProps): ReactNode {
             onRemove={removeItem}
           />
         )}
-        ItemSeparatorComponent={Divider}
         ListFooterComponent={WatchRowsFooter}
-        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-        maintainVisibleContentPosition={{ disabled: true }}
+        onRefresh={onRefresh}
       />
     </>
   );

@@ -6,6 +6,8 @@ import type { StreamClientMessage, StreamServerMessage } from '../api/schema';
 const HEARTBEAT_INTERVAL_MS = 15_000;
 /** Gathers the subscriptions of rows that mount together into one message. */
 const SUBSCRIPTION_DELAY_MS = 200;
+/** The server drops a client that subscribes to more. The other coins keep their polled prices. */
+const MAX_SUBSCRIBED_COIN_COUNT = 1000;
 
 export type StreamTopic = Extract<StreamServerMessage, { event: 'changed' }>['data']['topic'];
 
@@ -108,7 +110,8 @@ export class LiveStream {
 
   private sendSubscription(): void {
     this.subscriptionTimer = undefined;
-    this.sendMessage({ event: 'subscribe', data: { coinIds: [...this.subscriberCounts.keys()] } });
+    const coinIds = [...this.subscriberCounts.keys()].slice(-MAX_SUBSCRIBED_COIN_COUNT);
+    this.sendMessage({ event: 'subscribe', data: { coinIds } });
   }
 
   private sendMessage(message: StreamClientMessage): void {
