@@ -13,9 +13,13 @@ afterEach(() => {
   jest.spyOn(Date, 'now').mockRestore();
 });
 
+/** Resolves with the query client once no call is in flight. */
 async function renderMarkets() {
   await renderApp({ path: 'markets' });
   await screen.findByText('$60,000.00');
+  const queryClient = screen.UNSAFE_getByType(PersistQueryClientProvider).props.client;
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  return queryClient;
 }
 
 /** The fake server reads the time with `new Date()`, so its clock stays correct. */
@@ -49,9 +53,7 @@ describe('A price tick', () => {
   });
 
   it('does not rewrite the persisted cache', async () => {
-    await renderMarkets();
-    const queryClient = screen.UNSAFE_getByType(PersistQueryClientProvider).props.client;
-    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    const queryClient = await renderMarkets();
     const persister = { persistClient: jest.fn(), restoreClient: jest.fn(), removeClient: jest.fn() };
     persistQueryClientSubscribe({ queryClient, persister });
 
@@ -80,7 +82,7 @@ describe('The Delayed tag', () => {
     expect(within(delayedRow).getByText('Solana')).toBeOnTheScreen();
   });
 
-  it("stays away when only the device's clock is an hour ahead", async () => {
+  it("is absent when only the device's clock is an hour ahead", async () => {
     advanceDeviceClock(3_600_000);
 
     await renderMarkets();

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrowWindow } from '@/hooks/app/useIsNarrowWindow';
 import { useLiveCoin } from '@/hooks/market/useLiveCoin';
 import { CoinPrice } from './CoinPrice';
 import { QuoteLine } from './QuoteLine';
 import { StarButton, type StarButtonProps } from './StarButton';
-
-const MIN_WINDOW_WIDTH_FOR_RANK = 360;
 
 interface CoinRowProps extends StarButtonProps {
   isListDelayed: boolean;
@@ -20,9 +19,9 @@ export const CoinRow = memo(function CoinRow({
   ...starProps
 }: CoinRowProps): ReactNode {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const coin = useLiveCoin(starProps.coin);
-  const rank = width / fontScale >= MIN_WINDOW_WIDTH_FOR_RANK && (
+  const rank = !isNarrow && (
     <Text size="xs" color="textMuted" style={styles.rank}>
       {coin.rank}
     </Text>

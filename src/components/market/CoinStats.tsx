@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SENTIMENT_APPEARANCES } from '@/components/news/SentimentBadge';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getDayRange } from '@/domain/price';
 import { getSentimentSide } from '@/domain/story';
+import { useIsNarrowWindow } from '@/hooks/app/useIsNarrowWindow';
 import { useCoinSentiment } from '@/hooks/market/useCoinSentiment';
 import { useLiveCoin } from '@/hooks/market/useLiveCoin';
 import { useHeldQuantity } from '@/hooks/portfolio/useHoldings';
@@ -27,7 +29,7 @@ export function CoinStats({ coin: polledCoin }: { coin: Coin }): ReactNode {
   const { high24h, low24h } = getDayRange(coin);
   return (
     <Card>
-      <StatRow>
+      <StatGrid>
         <Stat label={t('detail.high')}>
           <UsdAmount value={high24h} precision="price" />
         </Stat>
@@ -44,8 +46,17 @@ export function CoinStats({ coin: polledCoin }: { coin: Coin }): ReactNode {
           <SentimentScore coinId={coin.id} />
         </Stat>
         <PositionStat coin={coin} />
-      </StatRow>
+      </StatGrid>
     </Card>
+  );
+}
+
+function StatGrid({ children }: { children: ReactNode }): ReactNode {
+  const isNarrow = useIsNarrowWindow();
+  return (
+    <StatRow>
+      {isNarrow ? Children.map(children, (stat) => <View style={styles.halfRow}>{stat}</View>) : children}
+    </StatRow>
   );
 }
 
@@ -55,14 +66,20 @@ function SentimentScore({ coinId }: { coinId: string }): ReactNode {
   if (!sentiment || sentiment.meanScore === null || sentiment.label === null) {
     return <Text color="textMuted">{MISSING_VALUE}</Text>;
   }
+  const score = formatDecimal(sentiment.meanScore, { min: 2, max: 2 }, { showsPlus: true });
+  if (sentiment.isLowData) {
+    return (
+      <Row gap="xxs">
+        <Text font="medium" color="textMuted">{score}</Text>
+        <Text size="xs" color="textMuted">{t('detail.lowData')}</Text>
+      </Row>
+    );
+  }
   const side = getSentimentSide(sentiment.label);
   const sideColor = tones[SENTIMENT_APPEARANCES[side].tone].foreground;
   return (
-    <Text font="medium" color={sentiment.isLowData ? 'textMuted' : sideColor}>
-      {t('detail.sentimentValue', {
-        score: formatDecimal(sentiment.meanScore, { min: 2, max: 2 }, { showsPlus: true }),
-        label: t(sentiment.isLowData ? 'detail.lowData' : `news:sentiment.${side}`),
-      })}
+    <Text font="medium" color={sideColor}>
+      {t('detail.sentimentValue', { score, label: t(`news:sentiment.${side}`) })}
     </Text>
   );
 }
@@ -100,6 +117,7 @@ function PositionStat({ coin }: { coin: Coin }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  halfRow: { minWidth: '50%', maxWidth: '100%' },
   // The touch target is taller than a `Stat`, and extends into the card's padding.
   position: { justifyContent: 'flex-start', gap: 2, marginBottom: -5 },
 });

@@ -24,12 +24,14 @@ export function PairForm({ onDone }: { onDone: () => void }): ReactNode {
   const coin = useCoin(coinId);
   const changeWatchlist = useChangeWatchlist();
   const removeItem = useRemoveWatchItem();
+  // Read once, so that the button keeps its action while the sheet closes.
+  const [watchedItems] = useState(useOptimisticWatchItems());
 
   const currencies = listQuoteCurrencies(coinId, useDisplayCurrency().availableCurrencies);
-  const [defaultCurrency = 'USD'] = currencies;
-  const quoteCurrency = currencies.find((currency) => currency === chosenCurrency) ?? defaultCurrency;
+  const unwatchedCurrency = currencies.find((currency) => !findWatchItem(watchedItems, { coinId, quoteCurrency: currency }));
+  const quoteCurrency = currencies.find((currency) => currency === chosenCurrency) ?? unwatchedCurrency ?? 'USD';
   const item: WatchItemInput = { coinId, quoteCurrency };
-  const watchedItem = findWatchItem(useOptimisticWatchItems(), item);
+  const watchedItem = findWatchItem(watchedItems, item);
 
   const submitPair = (): void => {
     if (watchedItem) {

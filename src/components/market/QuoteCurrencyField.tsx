@@ -21,7 +21,7 @@ export function QuoteCurrencyField({
 }: QuoteCurrencyFieldProps): ReactNode {
   const { t } = useTranslation('market');
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownCurrencies = isExpanded ? currencies : currencies.slice(0, COLLAPSED_CURRENCY_COUNT);
+  const shownCurrencies = currencies.filter((currency, index) => isExpanded || index < COLLAPSED_CURRENCY_COUNT || currency === value);
   return (
     <Field label={t('pair.quoteCurrency')} hint={value === 'USD' ? t('pair.usdHint') : undefined}>
       <Row wraps role="radiogroup" aria-label={t('pair.quoteCurrency')}>

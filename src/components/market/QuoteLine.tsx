@@ -68,7 +68,7 @@ export function QuoteLine({
 
 const styles = StyleSheet.create((theme, rt) => ({
   line: { minHeight: 57, paddingVertical: theme.spacing.xs },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 68 * rt.fontScale, paddingLeft: 2 },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 72 * rt.fontScale, paddingLeft: 2 },
   // Where the row is too narrow, the sparkline is cropped before any text is.
   sparkline: { flexShrink: 100, alignItems: 'flex-end', overflow: 'hidden' },
   figures: { minWidth: 92, maxWidth: '60%', alignItems: 'flex-end' },

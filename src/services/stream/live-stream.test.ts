@@ -39,6 +39,13 @@ describe('LiveStream', () => {
     expect(getSubscribedCoinIds()).toEqual(['bitcoin']);
   });
 
+  it("stays within the server's limit of 1,000 subscribed coins", () => {
+    stream.subscribeToCoins(Array.from({ length: 1001 }, (_, index) => `coin-${index}`));
+    jest.advanceTimersByTime(200);
+
+    expect(getSubscribedCoinIds()).toHaveLength(1000);
+  });
+
   it('replaces a socket that stops answering', () => {
     jest.advanceTimersByTime(16_000);
 

@@ -6,16 +6,19 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 
 const ACTION_WIDTH = 88;
 
-interface SwipeToRemoveProps {
+interface RemovableRowProps {
+  onPress: () => void;
   onRemove: () => void;
   children: ReactNode;
 }
 
-/** Calls `onRemove` when the row is released after a left swipe that reveals the whole label. */
-export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactNode {
+/** Calls `onRemove` after a left swipe that reveals the whole label, or its accessibility action. */
+export function RemovableRow({ onPress, onRemove, children }: RemovableRowProps): ReactNode {
+  const { t } = useTranslation('market');
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
   const handleSwipe = (): void => {
@@ -30,9 +33,23 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
       renderRightActions={() => <RemoveAction />}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={handleSwipe}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableClose={() => setIsSwiping(false)}
     >
-      <View style={[styles.content, isSwiping && styles.swipedContent]}>{children}</View>
+      <View style={styles.background}>
+        <Touchable
+          // The release that ends a swipe must not also press the row.
+          onPress={isSwiping ? undefined : onPress}
+          accessibilityActions={[{ name: 'remove', label: t('watchlist.remove') }]}
+          onAccessibilityAction={({ nativeEvent }) => {
+            if (nativeEvent.actionName === 'remove') {
+              onRemove();
+            }
+          }}
+          style={styles.content}
+        >
+          {children}
+        </Touchable>
+      </View>
     </Swipeable>
   );
 }
@@ -52,9 +69,8 @@ function RemoveAction(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  content: { backgroundColor: theme.colors.canvas },
-  // The release that ends a swipe must not also press the row.
-  swipedContent: { pointerEvents: 'none' },
+  background: { backgroundColor: theme.colors.canvas },
+  content: { paddingHorizontal: theme.spacing.gutter },
   action: {
     flex: 1,
     alignItems: 'flex-end',
