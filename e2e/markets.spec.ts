@@ -2,7 +2,9 @@ import { MarketsPage } from './pages/markets.page';
 import { API_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
 
-test('acceptance 2: a coin that a guest stars is in the watchlist after sign-in', async ({ app }) => {
+test('acceptance 2: a coin that a guest stars is in the watchlist after sign-in', async ({
+  app,
+}) => {
   const markets = new MarketsPage(app);
   await app.launch({ path: 'markets' });
 
@@ -14,7 +16,11 @@ test('acceptance 2: a coin that a guest stars is in the watchlist after sign-in'
   await expect(markets.getWatchRow('SOL')).toBeVisible();
 });
 
-test('acceptance 9: with no network, Markets shows cached prices as delayed', async ({ app, market, page }) => {
+test('acceptance 9: with no network, Markets shows cached prices as delayed', async ({
+  app,
+  market,
+  page,
+}) => {
   await market.pinPrice('bitcoin', 60_000);
   await app.launch();
   await page.waitForFunction(() => localStorage.getItem('query-cache')?.includes('marketCapUsd'));

@@ -21,7 +21,10 @@ describe('findTopStory', () => {
   });
 
   it('prefers a breaking story to one with more sources', () => {
-    const stories = [buildStory({ sourceCount: 4 }), buildStory({ id: 'breaking', breaking: true })];
+    const stories = [
+      buildStory({ sourceCount: 4 }),
+      buildStory({ id: 'breaking', breaking: true }),
+    ];
 
     expect(findTopStory(stories)?.id).toBe('breaking');
   });

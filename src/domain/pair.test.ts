@@ -25,7 +25,10 @@ describe('quoteInCoin', () => {
   });
 
   it('aligns sparklines of different lengths at their end', () => {
-    const quote = quoteInCoin(buildCoin({ sparkline: [1, 6, 20] }), buildCoin({ sparkline: [2, 4] }));
+    const quote = quoteInCoin(
+      buildCoin({ sparkline: [1, 6, 20] }),
+      buildCoin({ sparkline: [2, 4] }),
+    );
 
     expect(quote.sparkline).toEqual([3, 5]);
   });

@@ -16,7 +16,10 @@ export interface PairQuote extends Pick<Coin, 'change24hPct' | 'sparkline' | 'up
 }
 
 /** Returns the currencies that can quote the coin, the most used first. No coin quotes itself. */
-export function listQuoteCurrencies(coinId: string, fiatCurrencies: FiatCurrency[]): QuoteCurrency[] {
+export function listQuoteCurrencies(
+  coinId: string,
+  fiatCurrencies: FiatCurrency[],
+): QuoteCurrency[] {
   const majorCurrencies = MAJOR_FIAT_CURRENCIES.filter((major) => fiatCurrencies.includes(major));
   const currencies = new Set<QuoteCurrency>(['BTC', 'ETH', ...majorCurrencies, ...fiatCurrencies]);
   return [...currencies].filter((currency) => QUOTE_COIN_IDS[currency] !== coinId);

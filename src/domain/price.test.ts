@@ -12,7 +12,12 @@ describe('isPriceDelayed', () => {
 
 describe('mergePriceTick', () => {
   it('ignores a tick that is older than the polled price', () => {
-    const tick = { id: 'bitcoin', priceUsd: '1', change24hPct: '0', updatedAt: '2020-01-15T10:00:00.000Z' };
+    const tick = {
+      id: 'bitcoin',
+      priceUsd: '1',
+      change24hPct: '0',
+      updatedAt: '2020-01-15T10:00:00.000Z',
+    };
 
     expect(mergePriceTick(buildCoin(), tick).priceUsd).toBe('60000');
   });

@@ -12,7 +12,10 @@ describe('applyWatchChange', () => {
     ['removes a pair', 'USD', false, []],
     ["keeps the coin's other pairs on removal", 'EUR', false, ['bitcoin/USD']],
   ] as const)('%s', (_title, quoteCurrency, isWatched, expectedKeys) => {
-    const items = applyWatchChange(ITEMS, { item: { coinId: 'bitcoin', quoteCurrency }, isWatched });
+    const items = applyWatchChange(ITEMS, {
+      item: { coinId: 'bitcoin', quoteCurrency },
+      isWatched,
+    });
 
     expect(items.map(getWatchKey)).toEqual(expectedKeys);
   });

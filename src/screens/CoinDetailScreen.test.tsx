@@ -31,7 +31,9 @@ describe('Coin detail', () => {
     await selectOption('30D');
 
     await waitFor(() =>
-      expect(fakeApi.getRequests('GET /coins/{id}/history').at(-1)?.query).toEqual({ range: '30D' }),
+      expect(fakeApi.getRequests('GET /coins/{id}/history').at(-1)?.query).toEqual({
+        range: '30D',
+      }),
     );
   });
 

@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { PersistQueryClientProvider, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import {
+  PersistQueryClientProvider,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { buildCoin, ETHEREUM, SOLANA } from '../../dev/fake-api/fixtures/market';
@@ -54,7 +57,11 @@ describe('A price tick', () => {
 
   it('does not rewrite the persisted cache', async () => {
     const queryClient = await renderMarkets();
-    const persister = { persistClient: jest.fn(), restoreClient: jest.fn(), removeClient: jest.fn() };
+    const persister = {
+      persistClient: jest.fn(),
+      restoreClient: jest.fn(),
+      removeClient: jest.fn(),
+    };
     persistQueryClientSubscribe({ queryClient, persister });
 
     await emitPriceTick({ id: 'bitcoin', priceUsd: '61000' });

@@ -3,7 +3,13 @@ import * as Haptics from 'expo-haptics';
 import { buildUser } from '../../dev/fake-api/fixtures/account';
 import { buildCoin, buildWatchItem, ETHEREUM } from '../../dev/fake-api/fixtures/market';
 import { fakeApi } from '../../test/fake-api';
-import { getRowSymbols, pullToRefresh, renderWatchlist, selectOption, serveCoins } from '../../test/markets';
+import {
+  getRowSymbols,
+  pullToRefresh,
+  renderWatchlist,
+  selectOption,
+  serveCoins,
+} from '../../test/markets';
 import { pressButton, renderApp } from '../../test/render-app';
 
 jest.mock('expo-haptics', () => ({
@@ -162,7 +168,10 @@ describe('Watchlist', () => {
   });
 
   it('restores a removed row at its position on Undo', async () => {
-    await renderWatchlist([{ coinId: 'bitcoin' }, { coinId: 'solana', addedAt: '2026-02-01T10:00:00.000Z' }]);
+    await renderWatchlist([
+      { coinId: 'bitcoin' },
+      { coinId: 'solana', addedAt: '2026-02-01T10:00:00.000Z' },
+    ]);
     await removeRow('Bitcoin');
 
     await pressButton('Undo');

@@ -3,8 +3,13 @@ import { decimalSchema } from '../api/common.schemas.js';
 import { fiatCurrencySchema } from './currencies.js';
 
 const fiatRateSchema = z
-  .object({ currency: fiatCurrencySchema, unitsPerUsd: decimalSchema,
- unitsPerUsd24hAgo: decimalSchema.optional().describe('Present for 24 hours after the rate replaced an earlier one.') })
+  .object({
+    currency: fiatCurrencySchema,
+    unitsPerUsd: decimalSchema,
+    unitsPerUsd24hAgo: decimalSchema
+      .optional()
+      .describe('Present for 24 hours after the rate replaced an earlier one.'),
+  })
   .meta({ id: 'FiatRate' });
 
 export const fiatRatesSchema = z

@@ -49,7 +49,12 @@ export class FiatRatesService implements OnModuleInit {
   }
 }
 
-function toFiatRate({ currency, unitsPerUsd, previousUnitsPerUsd, replacedAt }: FiatRateRow): FiatRate {
+function toFiatRate({
+  currency,
+  unitsPerUsd,
+  previousUnitsPerUsd,
+  replacedAt,
+}: FiatRateRow): FiatRate {
   const wasReplacedRecently = replacedAt !== null && Date.now() - replacedAt.getTime() < DAY_MS;
   if (previousUnitsPerUsd === null || !wasReplacedRecently) {
     return { currency, unitsPerUsd };

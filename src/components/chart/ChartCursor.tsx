@@ -62,8 +62,9 @@ function findTappedMarker(
   { x, y }: { x: number; y: number },
 ): ChartMarker | undefined {
   const { scaleTime, scaleValue } = geometry;
-  const hitMarkers = markers.filter(({ time, value = findNearestPoint(points, time).value }) =>
-    Math.hypot(scaleTime(time) - x, scaleValue(value) - y) <= MARKER_HIT_DISTANCE.tap,
+  const hitMarkers = markers.filter(
+    ({ time, value = findNearestPoint(points, time).value }) =>
+      Math.hypot(scaleTime(time) - x, scaleValue(value) - y) <= MARKER_HIT_DISTANCE.tap,
   );
   return hitMarkers.length > 0 ? findNearestPoint(hitMarkers, scaleTime.invert(x)) : undefined;
 }
@@ -82,7 +83,9 @@ function CursorReadout({
   const { scaleTime, scaleValue } = geometry;
   const point = findNearestPoint(points, scaleTime.invert(dragX));
   const x = scaleTime(point.time);
-  const marker = markers.find(({ time }) => Math.abs(scaleTime(time) - x) <= MARKER_HIT_DISTANCE.drag);
+  const marker = markers.find(
+    ({ time }) => Math.abs(scaleTime(time) - x) <= MARKER_HIT_DISTANCE.drag,
+  );
   return (
     <>
       <Svg width={width} height={height}>

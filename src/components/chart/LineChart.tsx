@@ -107,7 +107,9 @@ function ChartPlot({
   ];
   const [startTime = 0] = scaleTime.domain();
   // A marker before the first point has no position on the line, unless it has its own value.
-  const shownMarkers = markers.filter(({ time, value }) => value !== undefined || time >= startTime);
+  const shownMarkers = markers.filter(
+    ({ time, value }) => value !== undefined || time >= startTime,
+  );
   const trendColor = isFalling(points) ? 'negative' : 'positive';
 
   return (

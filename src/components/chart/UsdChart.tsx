@@ -12,7 +12,11 @@ export interface UsdChartProps
 }
 
 /** A chart of USD values that is labelled in the display currency. */
-export function UsdChart({ precision, formatTime = (time) => formatDayAndTime(time, getServerNow()), ...props }: UsdChartProps): ReactNode {
+export function UsdChart({
+  precision,
+  formatTime = (time) => formatDayAndTime(time, getServerNow()),
+  ...props
+}: UsdChartProps): ReactNode {
   const { currency, convertUsd } = useDisplayCurrency();
   return (
     <LineChart

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '@/components/ui/Text';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import type { Coin } from '@/services/api/schema';
 
@@ -14,9 +15,12 @@ interface CoinLogoProps {
 
 export function CoinLogo({ coin, size = 32 }: CoinLogoProps): ReactNode {
   const { apiBaseUrl } = useRuntime();
-  const [failedPath, setFailedPath] = useState<string | null>(null);
+  const isOffline = useIsOffline();
+  const [failure, setFailure] = useState<{ logoPath: string; isOffline: boolean } | null>(null);
   const logoPath = coin?.logoPath ?? null;
-  const hasImage = logoPath !== null && logoPath !== failedPath;
+  // A logo that failed offline is requested again on reconnection.
+  const hasFailed = failure?.logoPath === logoPath && failure.isOffline === isOffline;
+  const hasImage = logoPath !== null && !hasFailed;
   return (
     <View aria-hidden style={styles.circle(size)}>
       {hasImage ? (
@@ -24,7 +28,7 @@ export function CoinLogo({ coin, size = 32 }: CoinLogoProps): ReactNode {
           source={`${apiBaseUrl}${logoPath}`}
           recyclingKey={logoPath}
           cachePolicy="memory-disk"
-          onError={() => setFailedPath(logoPath)}
+          onError={() => setFailure({ logoPath, isOffline })}
           style={{ width: size, height: size }}
         />
       ) : (

@@ -37,8 +37,7 @@ export function CoinPriceSection({ coin: polledCoin }: { coin: Coin }): ReactNod
   const rangeChange = calculatePercentChange(history.data?.points[0]?.value ?? null, priceUsd);
   // The line ends at the price shown above it, even where the history is slightly newer.
   const liveTime = Math.max(Date.parse(updatedAt), history.data?.points.at(-1)?.time ?? 0);
-  const livePoint =
-    priceUsd === null ? undefined : { time: liveTime, value: Number(priceUsd) };
+  const livePoint = priceUsd === null ? undefined : { time: liveTime, value: Number(priceUsd) };
 
   return (
     <>

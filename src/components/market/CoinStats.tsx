@@ -55,7 +55,9 @@ function StatGrid({ children }: { children: ReactNode }): ReactNode {
   const isNarrow = useIsNarrowWindow();
   return (
     <StatRow>
-      {isNarrow ? Children.map(children, (stat) => <View style={styles.halfRow}>{stat}</View>) : children}
+      {isNarrow
+        ? Children.map(children, (stat) => <View style={styles.halfRow}>{stat}</View>)
+        : children}
     </StatRow>
   );
 }
@@ -70,8 +72,12 @@ function SentimentScore({ coinId }: { coinId: string }): ReactNode {
   if (sentiment.isLowData) {
     return (
       <Row gap="xxs">
-        <Text font="medium" color="textMuted">{score}</Text>
-        <Text size="xs" color="textMuted">{t('detail.lowData')}</Text>
+        <Text font="medium" color="textMuted">
+          {score}
+        </Text>
+        <Text size="xs" color="textMuted">
+          {t('detail.lowData')}
+        </Text>
       </Row>
     );
   }

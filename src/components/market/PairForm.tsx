@@ -28,8 +28,11 @@ export function PairForm({ onDone }: { onDone: () => void }): ReactNode {
   const [watchedItems] = useState(useOptimisticWatchItems());
 
   const currencies = listQuoteCurrencies(coinId, useDisplayCurrency().availableCurrencies);
-  const unwatchedCurrency = currencies.find((currency) => !findWatchItem(watchedItems, { coinId, quoteCurrency: currency }));
-  const quoteCurrency = currencies.find((currency) => currency === chosenCurrency) ?? unwatchedCurrency ?? 'USD';
+  const unwatchedCurrency = currencies.find(
+    (currency) => !findWatchItem(watchedItems, { coinId, quoteCurrency: currency }),
+  );
+  const quoteCurrency =
+    currencies.find((currency) => currency === chosenCurrency) ?? unwatchedCurrency ?? 'USD';
   const item: WatchItemInput = { coinId, quoteCurrency };
   const watchedItem = findWatchItem(watchedItems, item);
 

@@ -21,7 +21,9 @@ export function QuoteCurrencyField({
 }: QuoteCurrencyFieldProps): ReactNode {
   const { t } = useTranslation('market');
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownCurrencies = currencies.filter((currency, index) => isExpanded || index < COLLAPSED_CURRENCY_COUNT || currency === value);
+  const shownCurrencies = currencies.filter(
+    (currency, index) => isExpanded || index < COLLAPSED_CURRENCY_COUNT || currency === value,
+  );
   return (
     <Field label={t('pair.quoteCurrency')} hint={value === 'USD' ? t('pair.usdHint') : undefined}>
       <Row wraps role="radiogroup" aria-label={t('pair.quoteCurrency')}>

@@ -24,7 +24,7 @@ interface QuoteLineProps {
   leading?: ReactNode;
 }
 
-/** The content of a coin's or a pair's row. A delayed price has a tag in place of its sparkline. */
+/** The content of a coin's or a pair's row. A delayed price has a tag in place of its change. */
 export function QuoteLine({
   coin,
   title,
@@ -48,28 +48,20 @@ export function QuoteLine({
           {subtitle}
         </Text>
       </View>
-      {hasDelayedTag ? (
-        <PriceStatusBadge isDelayed />
-      ) : (
-        <View style={styles.sparkline}>
-          <Sparkline
-            values={quote?.sparkline ?? []}
-            color={directionColors[getDirection(change24hPct ?? 0)]}
-          />
-        </View>
-      )}
+      <Sparkline
+        values={quote?.sparkline ?? []}
+        color={directionColors[getDirection(change24hPct ?? 0)]}
+      />
       <View style={styles.figures}>
         {price}
-        <PercentChange percent={change24hPct} />
+        {hasDelayedTag ? <PriceStatusBadge isDelayed /> : <PercentChange percent={change24hPct} />}
       </View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create((theme, rt) => ({
-  line: { minHeight: 57, paddingVertical: theme.spacing.xs },
+  line: { minHeight: 57, paddingVertical: theme.spacing.xxs },
   names: { flexGrow: 1, flexShrink: 1, flexBasis: 72 * rt.fontScale, paddingLeft: 2 },
-  // Where the row is too narrow, the sparkline is cropped before any text is.
-  sparkline: { flexShrink: 100, alignItems: 'flex-end', overflow: 'hidden' },
   figures: { minWidth: 92, maxWidth: '60%', alignItems: 'flex-end' },
 }));

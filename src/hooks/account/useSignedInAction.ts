@@ -16,12 +16,15 @@ export function useSignedInAction<Argument = void>(
   const isSignedIn = useIsSignedIn();
   const deferAction = useActionOnReturn(action, isSignedIn);
 
-  return useCallback((argument) => {
-    if (isSignedIn) {
-      action(argument);
-      return;
-    }
-    deferAction(argument);
-    navigation.navigate('SignIn', getPrompt(argument));
-  }, [action, deferAction, getPrompt, isSignedIn, navigation]);
+  return useCallback(
+    (argument) => {
+      if (isSignedIn) {
+        action(argument);
+        return;
+      }
+      deferAction(argument);
+      navigation.navigate('SignIn', getPrompt(argument));
+    },
+    [action, deferAction, getPrompt, isSignedIn, navigation],
+  );
 }

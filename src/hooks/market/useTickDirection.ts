@@ -21,8 +21,7 @@ export function useTickDirection({ id, price }: ObservedPrice): Direction {
   if (observed.id !== id || observed.price !== price) {
     // A recycled list row receives another coin, which is not a price change.
     const previousPrice = observed.id === id ? observed.price : null;
-    const change =
-      previousPrice === null || price === null ? 0 : Big(price).minus(previousPrice);
+    const change = previousPrice === null || price === null ? 0 : Big(price).minus(previousPrice);
     setObserved({ id, price, direction: getDirection(change) });
   }
 
