@@ -4,6 +4,7 @@ import type { AppServices } from '@/services/app-services';
 import { Controls } from './controls';
 import { asyncTokenStore } from './fakes/async-token-store';
 import { createFakeBilling } from './fakes/fake-billing';
+import { fakeExportFile } from './fakes/fake-export-file';
 import { createFakeIdentityProvider } from './fakes/fake-identity-provider';
 import { FakePush } from './fakes/fake-push';
 import { relayGatewayPushes } from './fakes/push-relay';
@@ -22,6 +23,7 @@ export const devServices: AppServices = {
   identityProvider: createFakeIdentityProvider(controls),
   billing: createFakeBilling(controls),
   push: fakePush,
+  exportFile: fakeExportFile,
   crashReporter: { recordError: (error) => console.error('Crash report:', error) },
   AdSlot: AdPlaceholder,
 };

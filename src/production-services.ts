@@ -2,6 +2,7 @@ import { AdPlaceholder } from '@/components/news/AdPlaceholder';
 import type { AppServices } from '@/services/app-services';
 import { unavailableBilling } from '@/services/billing/unavailable-billing';
 import { createCrashlyticsReporter } from '@/services/crash-reporter/crashlytics-reporter';
+import { nativeExportFile } from '@/services/export-file/native-export-file';
 import { createNativeIdentityProvider } from '@/services/identity/native-identity-provider';
 import { createNativePush } from '@/services/push/native-push';
 import { secureTokenStore } from '@/services/token-store/secure-token-store';
@@ -14,6 +15,7 @@ export function createProductionServices(): AppServices {
     identityProvider: createNativeIdentityProvider(process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID),
     billing: unavailableBilling,
     push: createNativePush(),
+    exportFile: nativeExportFile,
     crashReporter: createCrashlyticsReporter(),
     AdSlot: AdPlaceholder,
   };

@@ -34,6 +34,7 @@ export function createTestServices() {
     identityProvider: jest.mocked(identityProvider),
     billing: jest.mocked(billing),
     push: new FakePush(),
+    exportFile: { shareContent: jest.fn(), deleteCopy: jest.fn() },
     crashReporter: { recordError: jest.fn() },
     AdSlot: AdPlaceholder,
   };

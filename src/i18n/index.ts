@@ -7,6 +7,7 @@ import alerts from './en/alerts.json';
 import common from './en/common.json';
 import errors from './en/errors.json';
 import intelligence from './en/intelligence.json';
+import legal from './en/legal.json';
 import market from './en/market.json';
 import news from './en/news.json';
 import portfolio from './en/portfolio.json';
@@ -19,6 +20,7 @@ const en = {
   common,
   errors,
   intelligence,
+  legal,
   market,
   news,
   portfolio,

@@ -1,11 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Star from 'lucide-react-native/icons/star';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { LegalLinks } from '@/components/account/LegalLinks';
+import { ProviderLogo } from '@/components/account/ProviderLogo';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Button } from '@/components/ui/Button';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -15,6 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Text } from '@/components/ui/Text';
+import { useCloseScreenWhen } from '@/hooks/account/useCloseScreenWhen';
 import { useIsSignedIn } from '@/hooks/account/useSession';
 import { useAuthProviders, useSignIn } from '@/hooks/account/useSignIn';
 import type { ScreenProps } from '@/navigation/routes';
@@ -26,17 +28,11 @@ const BENEFITS = [
   { name: 'alerts', icon: Bell },
 ] as const;
 
-export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactNode {
+export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation('account');
   const providers = useAuthProviders();
   const signIn = useSignIn();
-  const isSignedIn = useIsSignedIn();
-
-  useEffect(() => {
-    if (isSignedIn) {
-      navigation.goBack();
-    }
-  }, [isSignedIn, navigation]);
+  useCloseScreenWhen(useIsSignedIn());
 
   const errorMessage =
     signIn.error instanceof ApiError ? getErrorMessage(signIn.error) : t('signIn.providerFailed');
@@ -64,9 +60,11 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         {providers.map((provider) => (
           <Button
             key={provider}
-            variant="secondary"
+            variant={provider}
+ leading={<ProviderLogo provider={provider} />}
             label={t(`signIn.provider.${provider}`)}
-            isDisabled={signIn.isPending}
+            isLoading={signIn.isPending && signIn.variables === provider}
+ isDisabled={signIn.isPending}
             onPress={() => signIn.mutate(provider)}
           />
         ))}
@@ -80,7 +78,7 @@ const styles = StyleSheet.create((theme) => ({
   introduction: {
     gap: theme.spacing.md,
     paddingHorizontal: theme.spacing.xs,
-    paddingTop: theme.spacing.xxl,
+    paddingTop: '15%',
   },
   actions: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.xl },
 }));

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Billing } from './billing/billing';
 import type { CrashReporter } from './crash-reporter/crash-reporter';
+import type { ExportFile } from './export-file/export-file';
 import type { IdentityProvider } from './identity/identity-provider';
 import type { Push } from './push/push';
 import type { TokenStore } from './token-store/token-store';
@@ -16,6 +17,7 @@ export interface AppServices {
   identityProvider: IdentityProvider;
   billing: Billing;
   push: Push;
+  exportFile: ExportFile;
   crashReporter: CrashReporter;
   AdSlot: ComponentType<AdSlotProps>;
 }

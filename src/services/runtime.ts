@@ -1,12 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { useSessionStore } from '@/stores/session-store';
-import { showSnackbar } from '@/stores/snackbar-store';
 import { type ApiClient, createApiClient } from './api/api-client';
-import { getErrorMessage } from './api/api-error';
 import type { AppServices } from './app-services';
 import { createQueryClient } from './query/query-client';
 import { createPersistOptions, type PersistOptions } from './query/query-persistence';
 import { AccountSync } from './session/account-sync';
+import { RevocationQueue } from './session/revocation-queue';
 import { SessionManager } from './session/session-manager';
 import { LiveStream } from './stream/live-stream';
 
@@ -16,6 +15,7 @@ export interface Runtime extends AppServices {
   stream: LiveStream;
   sessionManager: SessionManager;
   accountSync: AccountSync;
+  revocationQueue: RevocationQueue;
   queryClient: QueryClient;
   persistOptions: PersistOptions;
 }
@@ -23,16 +23,14 @@ export interface Runtime extends AppServices {
 export function createRuntime(services: AppServices): Runtime {
   const queryClient = createQueryClient(services.crashReporter);
   const persistOptions = createPersistOptions();
-  const sessionManager = new SessionManager(services, queryClient, persistOptions.persister);
   const api = createApiClient({
     baseUrl: services.apiBaseUrl,
     getSessionToken: () => useSessionStore.getState().token,
-    onSessionRejected: (error) => {
-      showSnackbar({ message: getErrorMessage(error) });
-      void sessionManager.endSession(error.code === 'session_unknown' ? 'revoked' : 'expired');
-    },
+    onSessionRejected: (error) => void sessionManager.handleRejection(error),
   });
+  const revocationQueue = new RevocationQueue(api, services.tokenStore);
+  const sessionManager: SessionManager = new SessionManager({ ...services, api, queryClient, revocationQueue, persister: persistOptions.persister });
   const accountSync = new AccountSync(api, services.billing);
   const stream = new LiveStream(`${services.apiBaseUrl.replace(/^http/, 'ws')}/stream`);
-  return { ...services, api, stream, sessionManager, accountSync, queryClient, persistOptions };
+  return { ...services, api, stream, sessionManager, accountSync, revocationQueue, queryClient, persistOptions };
 }

@@ -1,9 +1,8 @@
-import type { PreferencesUpdate, User } from '@/services/api/schema';
+import type { PreferencesUpdate, SignInResult, User } from '@/services/api/schema';
 import { createPersistedStore } from './persisted-store';
 
 /** The preferences that also work for guests. */
 export type DisplayPreferences = Pick<User, 'theme' | 'displayCurrency'>;
-export type NotificationPreferences = Pick<User, 'notifyStories' | 'notifyAlerts'>;
 
 interface PreferencesState extends DisplayPreferences {
   areBalancesHidden: boolean;
@@ -36,6 +35,14 @@ export function applyServerPreferences(user: DisplayPreferences): void {
     theme: unsentChanges?.theme ?? user.theme,
     displayCurrency: unsentChanges?.displayCurrency ?? user.displayCurrency,
   }));
+}
+
+/** A new account takes the guest's choices, and an existing account brings its own. */
+export function mergePreferencesAtSignIn({ user, isNewUser }: Omit<SignInResult, 'token'>): void {
+  usePreferencesStore.setState(({ theme, displayCurrency }) => ({
+    unsentChanges: isNewUser ? { theme, displayCurrency } : null,
+  }));
+  applyServerPreferences(user);
 }
 
 export function toggleBalancesHidden(): void {

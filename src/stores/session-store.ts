@@ -18,9 +18,13 @@ export const useSessionStore = createPersistedStore(GUEST_SESSION, {
   partialize: ({ user, isDeletionRequested }) => ({ user, isDeletionRequested }),
 });
 
+export function isSessionUser(userId: string): boolean {
+  return useSessionStore.getState().user?.id === userId;
+}
+
 /** Ignores a response that arrives after its user signed out. */
 export function updateSessionUser(user: User): void {
-  if (useSessionStore.getState().user?.id === user.id) {
+  if (isSessionUser(user.id)) {
     useSessionStore.setState({ user });
     applyServerPreferences(user);
   }

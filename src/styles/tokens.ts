@@ -26,6 +26,12 @@ export const darkColors = {
   series4: '#F472B6',
   switchThumb: '#FFFFFF',
   backdrop: '#000000A6',
+  // Apple's and Google's brand rules set the colours of their sign-in buttons.
+  appleButton: '#FFFFFF',
+  onAppleButton: '#000000',
+  googleButton: '#131314',
+  googleButtonBorder: '#8E918F',
+  onGoogleButton: '#E3E3E3',
 };
 
 export type ColorName = keyof typeof darkColors;
@@ -59,7 +65,14 @@ export const lightColors: Colors = {
   series4: '#DB2777',
   switchThumb: '#FFFFFF',
   backdrop: '#0F172A80',
+  appleButton: '#000000',
+  onAppleButton: '#FFFFFF',
+  googleButton: '#FFFFFF',
+  googleButtonBorder: '#747775',
+  onGoogleButton: '#1F1F1F',
 };
+
+export const googleLogoColors = { red: '#EA4335', blue: '#4285F4', yellow: '#FBBC05', green: '#34A853' };
 
 /** A text colour with the background on which it keeps a contrast of 4.5:1. */
 export const tones = {

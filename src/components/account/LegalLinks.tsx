@@ -10,7 +10,7 @@ const DOCUMENTS = ['terms', 'privacy'] as const;
 
 /** The small print under a screen's main action, with links to both legal documents. */
 export function LegalLinks({ note }: { note: string }): ReactNode {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('legal');
   const navigation = useNavigation();
   return (
     <View>
@@ -23,7 +23,7 @@ export function LegalLinks({ note }: { note: string }): ReactNode {
             key={document}
             size="xs"
             font="medium"
-            label={t(`legal.${document}`)}
+            label={t(`${document}.name`)}
             onPress={() => navigation.navigate('Legal', { document })}
           />
         ))}

@@ -11,6 +11,8 @@ const VARIANT_COLORS = {
   primary: { foreground: 'onAccent', background: 'accent', border: 'accent' },
   secondary: { foreground: 'text', background: 'raised', border: 'borderStrong' },
   danger: { foreground: 'onAccent', background: 'negative', border: 'negative' },
+  apple: { foreground: 'onAppleButton', background: 'appleButton', border: 'appleButton' },
+  google: { foreground: 'onGoogleButton', background: 'googleButton', border: 'googleButtonBorder' },
 } as const satisfies Record<string, Record<string, ColorName>>;
 
 type ButtonVariant = keyof typeof VARIANT_COLORS;
@@ -20,6 +22,8 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: LucideIcon;
+  /** Shown in place of an icon, such as a logo. */
+  leading?: ReactNode;
   isLoading?: boolean;
   isDisabled?: boolean;
 }
@@ -29,6 +33,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  leading,
   isLoading = false,
   isDisabled = false,
 }: ButtonProps): ReactNode {
@@ -41,7 +46,7 @@ export function Button({
       onPress={() => onPress()}
       style={styles.button(variant)}
     >
-      {isLoading && <Spinner color={foreground} />}
+      {isLoading ? <Spinner color={foreground} /> : leading}
       {icon && !isLoading && <Icon icon={icon} size={18} color={foreground} />}
       <Text size="md" font="bold" color={foreground} align="center">
         {label}

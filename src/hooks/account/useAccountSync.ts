@@ -16,10 +16,11 @@ interface SyncTask {
 
 /** Syncs at launch, when the user changes, on foreground and on reconnect. */
 export function useAccountSync(): void {
-  const { accountSync } = useRuntime();
+  const { accountSync, revocationQueue } = useRuntime();
   const isSignedIn = useIsSignedIn();
   const unsentChanges = usePreferencesStore((state) => state.unsentChanges);
 
+  useSyncTask({ key: ['revocations'], run: () => revocationQueue.revokeTokens() });
   useSyncTask({
     key: ['preferences', unsentChanges],
     run: () => accountSync.uploadPreferences(),

@@ -9,6 +9,7 @@ export function useAuthProviders(): AuthProvider[] {
   const { data = [] } = useQuery({
     queryKey: ['auth-providers'],
     queryFn: () => identityProvider.getAvailableProviders(),
+    gcTime: 0,
   });
   return data;
 }

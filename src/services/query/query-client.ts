@@ -1,4 +1,5 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { isSessionUser } from '@/stores/session-store';
 import { ApiError, hasErrorCode } from '../api/api-error';
 import { StoreUnavailableError } from '../billing/billing';
 import type { CrashReporter } from '../crash-reporter/crash-reporter';
@@ -41,4 +42,9 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
 /** The prefix of every query whose result depends on who is signed in. */
 export function getUserQueryPrefix(userId: string | null): readonly unknown[] {
   return ['user', userId];
+}
+
+/** A mutation that settles after a sign-out can put such a query back in the cache. */
+export function belongsToFormerUser([scope, userId]: QueryKey): boolean {
+  return scope === 'user' && typeof userId === 'string' && !isSessionUser(userId);
 }

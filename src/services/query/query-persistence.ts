@@ -5,6 +5,7 @@ import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
+import { belongsToFormerUser } from './query-client';
 
 /** Increment when a cached response changes shape. A cache of another version is discarded. */
 const CACHE_VERSION = '1';
@@ -32,7 +33,7 @@ export function createPersistOptions(): PersistOptions {
     maxAge: Infinity,
     dehydrateOptions: {
       // The default drops a query whose refetch failed, which would empty the cache while offline.
-      shouldDehydrateQuery: (query) => query.state.data !== undefined && query.gcTime > 0,
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && query.gcTime > 0 && !belongsToFormerUser(query.queryKey),
       shouldDehydrateMutation: () => false,
     },
   };
