@@ -3,42 +3,13 @@ import { act, configure, render, screen, userEvent } from '@testing-library/reac
 import type { ReactNode } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import { App } from '@/App';
-import { AdPlaceholder } from '@/components/news/AdPlaceholder';
 import type { PriceTick, StreamServerMessage, User } from '@/services/api/schema';
-import type { Billing } from '@/services/billing/billing';
-import type { IdentityProvider } from '@/services/identity/identity-provider';
-import { asyncTokenStore } from '../dev/fakes/async-token-store';
-import { FakePush } from '../dev/fakes/fake-push';
 import { fakeApi } from './fake-api';
 import { FakeWebSocket } from './fake-web-socket';
+import { createTestServices } from './services';
 import { resetStores } from './stores';
 
-/** Every method succeeds until a test gives its mock another result. */
-export function createTestServices() {
-  const identityProvider: IdentityProvider = {
-    getAvailableProviders: jest.fn().mockResolvedValue(['apple', 'google']),
-    requestCredential: jest.fn().mockResolvedValue({ idToken: 'id-token' }),
-  };
-  const billing: Billing = {
-    getProducts: jest.fn().mockResolvedValue([
-      { id: 'premium_monthly', period: 'monthly', price: '7.99', currency: 'USD' },
-      { id: 'premium_yearly', period: 'yearly', price: '59.99', currency: 'USD' },
-    ]),
-    purchase: jest.fn().mockResolvedValue({ status: 'purchased', receipt: 'receipt' }),
-    restore: jest.fn().mockResolvedValue(null),
-    getEntitlement: jest.fn().mockResolvedValue(null),
-  };
-  return {
-    apiBaseUrl: fakeApi.url,
-    tokenStore: asyncTokenStore,
-    identityProvider: jest.mocked(identityProvider),
-    billing: jest.mocked(billing),
-    push: new FakePush(),
-    exportFile: { shareContent: jest.fn(), deleteCopy: jest.fn() },
-    crashReporter: { recordError: jest.fn() },
-    AdSlot: AdPlaceholder,
-  };
-}
+export { createTestServices };
 
 interface RenderOptions {
   /** The deep-link path to open, such as `markets` or `coins/bitcoin`. */
@@ -58,6 +29,7 @@ export async function renderApp({
 }: RenderOptions = {}) {
   if (user) {
     fakeApi.setResponse('GET /me', user);
+    fakeApi.setResponder('PATCH /me', ({ body }) => ({ ...user, ...body }));
     await services.tokenStore.setItem('session', 'session-token');
     await AsyncStorage.setItem('session', JSON.stringify({ state: { user }, version: 1 }));
   }
