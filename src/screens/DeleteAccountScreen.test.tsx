@@ -75,6 +75,14 @@ describe('Delete account', () => {
     expect(fakeApi.getRequests('DELETE /account')).toEqual([]);
   });
 
+  it('warns a subscriber in the confirmation that Premium keeps renewing', async () => {
+    await openDeletion();
+
+    await pressButton(DELETE_ACCOUNT);
+
+    expect(await screen.findByText(/bring it back. Premium keeps renewing/)).toBeOnTheScreen();
+  });
+
   it('reminds a subscriber to cancel after the deletion', async () => {
     await openDeletion();
 

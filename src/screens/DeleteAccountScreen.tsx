@@ -34,6 +34,8 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     return null;
   }
 
+  const willRenew = user.entitlement?.willRenew ?? false;
+  const confirmationKey = willRenew ? 'deletion.confirm.renewingPlan' : 'deletion.confirm.message';
   const confirmDeletion = (): void => {
     dialog.close();
     deletion.mutate();
@@ -79,12 +81,12 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           <Text color="textSecondary">{t('deletion.message')}</Text>
         </View>
         <DeletionSummary isExporting={exportData.isPending} onExport={exportData.mutate} />
-        <SubscriptionWarning willRenew={user.entitlement?.willRenew ?? false} />
+        <SubscriptionWarning willRenew={willRenew} />
       </ScrollContent>
       <ConfirmDialog
         isOpen={dialog.isOpen}
         title={t('deletion.confirm.title')}
-        message={t('deletion.confirm.message')}
+        message={t(confirmationKey, { store: getStoreName() })}
         confirmLabel={t('deletion.confirm.action')}
         onConfirm={confirmDeletion}
         onCancel={dialog.close}

@@ -36,8 +36,26 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactNode {
 
   const errorMessage =
     signIn.error instanceof ApiError ? getErrorMessage(signIn.error) : t('signIn.providerFailed');
+  const footer = (
+      <View style={styles.actions}>
+        {signIn.isError && <Notice tone="negative" message={errorMessage} />}
+        {providers.map((provider) => (
+          <Button
+            key={provider}
+            variant={provider}
+ leading={<ProviderLogo provider={provider} />}
+            label={t(`signIn.provider.${provider}`)}
+            isLoading={signIn.isPending && signIn.variables === provider}
+ isDisabled={signIn.isPending}
+            onPress={() => signIn.mutate(provider)}
+          />
+        ))}
+        <LegalLinks note={t('signIn.privacyNote')} />
+      </View>
+  );
+
   return (
-    <Screen>
+    <Screen footer={footer}>
       <StackHeader isModal />
       <ScrollContent>
         <View style={styles.introduction}>
@@ -55,21 +73,6 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactNode {
           ))}
         </View>
       </ScrollContent>
-      <View style={styles.actions}>
-        {signIn.isError && <Notice tone="negative" message={errorMessage} />}
-        {providers.map((provider) => (
-          <Button
-            key={provider}
-            variant={provider}
- leading={<ProviderLogo provider={provider} />}
-            label={t(`signIn.provider.${provider}`)}
-            isLoading={signIn.isPending && signIn.variables === provider}
- isDisabled={signIn.isPending}
-            onPress={() => signIn.mutate(provider)}
-          />
-        ))}
-        <LegalLinks note={t('signIn.privacyNote')} />
-      </View>
     </Screen>
   );
 }
@@ -78,7 +81,7 @@ const styles = StyleSheet.create((theme) => ({
   introduction: {
     gap: theme.spacing.md,
     paddingHorizontal: theme.spacing.xs,
-    paddingTop: '15%',
+    paddingTop: '12%',
   },
-  actions: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.xl },
+  actions: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.xs },
 }));
