@@ -10,7 +10,9 @@ const LIGHT_THEME_TEXT_COLOR = 'rgb(15, 23, 42)';
 async function fillAccount(account: TestAccount) {
   const { user } = await account.createSession();
   // The server accepts a coin only after its first catalog sync.
-  await expect(() => account.callApi('POST', '/watch', { coinId: 'bitcoin', quoteCurrency: 'USD' })).toPass();
+  await expect(() =>
+    account.callApi('POST', '/watch', { coinId: 'bitcoin', quoteCurrency: 'USD' }),
+  ).toPass();
   await account.callApi('POST', '/holdings', {
     id: randomUUID(),
     coinId: 'bitcoin',
@@ -29,7 +31,10 @@ async function fillAccount(account: TestAccount) {
   return user.id;
 }
 
-test('acceptance 11: an account is empty after deletion and a new sign-in', async ({ app, account }) => {
+test('acceptance 11: an account is empty after deletion and a new sign-in', async ({
+  app,
+  account,
+}) => {
   const accountPage = new AccountPage(app);
   await fillAccount(account);
   await app.launch({ as: 'free', path: 'account' });
@@ -43,7 +48,11 @@ test('acceptance 11: an account is empty after deletion and a new sign-in', asyn
   await expect(accountPage.getCount('Alerts: 0')).toBeVisible();
 });
 
-test('acceptance 11: a second device forgets a deleted account at its next call', async ({ app, account, browser }) => {
+test('acceptance 11: a second device forgets a deleted account at its next call', async ({
+  app,
+  account,
+  browser,
+}) => {
   const userId = await fillAccount(account);
   const secondApp = new AppPage(await browser.newPage(), account);
   const secondAccountPage = new AccountPage(secondApp);
@@ -69,6 +78,17 @@ test('the light theme lasts across a restart', async ({ app }) => {
   await app.page.reload();
 
   await expect(accountPage.getTitle()).toHaveCSS('color', LIGHT_THEME_TEXT_COLOR);
+});
+
+test("a new account keeps the guest's currency", async ({ app, account }) => {
+  const accountPage = new AccountPage(app);
+  await app.launch({ path: 'account' });
+  await accountPage.chooseCurrency('Euro');
+
+  await accountPage.signIn();
+
+  await account.createSession();
+  await expect.poll(() => account.callApi('GET', '/me')).toMatchObject({ displayCurrency: 'EUR' });
 });
 
 test("a guest's purchase resumes after sign-in", async ({ app }) => {

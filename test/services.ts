@@ -31,4 +31,3 @@ export function createTestServices() {
     AdSlot: AdPlaceholder,
   };
 }
-

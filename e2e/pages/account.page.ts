@@ -11,6 +11,11 @@ export class AccountPage {
     await this.app.getButton('Sign out').waitFor();
   }
 
+  async chooseCurrency(name: string) {
+    await this.app.getButton(/^Display currency/).click();
+    await this.app.page.getByRole('radio', { name }).click();
+  }
+
   async openDeletion() {
     await this.app.getButton(DELETE_ACCOUNT).click();
     await this.app.getText('Delete your account and data?').waitFor();

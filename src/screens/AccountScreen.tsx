@@ -25,7 +25,9 @@ export function AccountScreen(): ReactNode {
     <Screen>
       <StackHeader title={t('common:account')} />
       {user && isOffline && <Notice isFullWidth icon={WifiOff} message={t('offline')} />}
-      <ScrollContent onRefresh={() => queryClient.invalidateQueries({ queryKey: ACCOUNT_SYNC_KEY })}>
+      <ScrollContent
+        onRefresh={() => queryClient.invalidateQueries({ queryKey: ACCOUNT_SYNC_KEY })}
+      >
         <View>
           {user ? <SubscriptionCard user={user} /> : <SignInCard />}
           <DisplaySettings />

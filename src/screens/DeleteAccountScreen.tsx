@@ -21,6 +21,7 @@ import { useDisclosure } from '@/hooks/app/useDisclosure';
 import { useIsOffline } from '@/hooks/app/useIsOffline';
 import type { ScreenProps } from '@/navigation/routes';
 import { getErrorMessage } from '@/services/api/api-error';
+import { getStoreName } from '@/services/billing/store-settings';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
   const { t } = useTranslation(['account', 'common']);

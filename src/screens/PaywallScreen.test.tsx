@@ -1,6 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { unavailableBilling } from '@/services/billing/unavailable-billing';
-import { buildPremiumUser, buildSignInResult, buildUser } from '../../dev/fake-api/fixtures/account';
+import {
+  buildPremiumUser,
+  buildSignInResult,
+  buildUser,
+} from '../../dev/fake-api/fixtures/account';
 import { fakeApi } from '../../test/fake-api';
 import { changeAppState, createTestServices, pressButton, renderApp } from '../../test/render-app';
 

@@ -37,21 +37,21 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactNode {
   const errorMessage =
     signIn.error instanceof ApiError ? getErrorMessage(signIn.error) : t('signIn.providerFailed');
   const footer = (
-      <View style={styles.actions}>
-        {signIn.isError && <Notice tone="negative" message={errorMessage} />}
-        {providers.map((provider) => (
-          <Button
-            key={provider}
-            variant={provider}
- leading={<ProviderLogo provider={provider} />}
-            label={t(`signIn.provider.${provider}`)}
-            isLoading={signIn.isPending && signIn.variables === provider}
- isDisabled={signIn.isPending}
-            onPress={() => signIn.mutate(provider)}
-          />
-        ))}
-        <LegalLinks note={t('signIn.privacyNote')} />
-      </View>
+    <View style={styles.actions}>
+      {signIn.isError && <Notice tone="negative" message={errorMessage} />}
+      {providers.map((provider) => (
+        <Button
+          key={provider}
+          variant={provider}
+          leading={<ProviderLogo provider={provider} />}
+          label={t(`signIn.provider.${provider}`)}
+          isLoading={signIn.isPending && signIn.variables === provider}
+          isDisabled={signIn.isPending}
+          onPress={() => signIn.mutate(provider)}
+        />
+      ))}
+      <LegalLinks note={t('signIn.privacyNote')} />
+    </View>
   );
 
   return (

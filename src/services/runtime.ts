@@ -29,8 +29,23 @@ export function createRuntime(services: AppServices): Runtime {
     onSessionRejected: (error) => void sessionManager.handleRejection(error),
   });
   const revocationQueue = new RevocationQueue(api, services.tokenStore);
-  const sessionManager: SessionManager = new SessionManager({ ...services, api, queryClient, revocationQueue, persister: persistOptions.persister });
+  const sessionManager: SessionManager = new SessionManager({
+    ...services,
+    api,
+    queryClient,
+    revocationQueue,
+    persister: persistOptions.persister,
+  });
   const accountSync = new AccountSync(api, services.billing);
   const stream = new LiveStream(`${services.apiBaseUrl.replace(/^http/, 'ws')}/stream`);
-  return { ...services, api, stream, sessionManager, accountSync, revocationQueue, queryClient, persistOptions };
+  return {
+    ...services,
+    api,
+    stream,
+    sessionManager,
+    accountSync,
+    revocationQueue,
+    queryClient,
+    persistOptions,
+  };
 }

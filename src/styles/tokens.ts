@@ -72,7 +72,12 @@ export const lightColors: Colors = {
   onGoogleButton: '#1F1F1F',
 };
 
-export const googleLogoColors = { red: '#EA4335', blue: '#4285F4', yellow: '#FBBC05', green: '#34A853' };
+export const googleLogoColors = {
+  red: '#EA4335',
+  blue: '#4285F4',
+  yellow: '#FBBC05',
+  green: '#34A853',
+};
 
 /** A text colour with the background on which it keeps a contrast of 4.5:1. */
 export const tones = {

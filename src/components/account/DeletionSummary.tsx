@@ -37,16 +37,29 @@ export function DeletionSummary({ isExporting, onExport }: DeletionSummaryProps)
     <>
       <View>
         <SectionHeader title={t('deletion.summary')}>
-          {isExporting ? <Spinner /> : <TextButton label={t('deletion.export')} onPress={onExport} />}
+          {isExporting ? (
+            <Spinner />
+          ) : (
+            <TextButton label={t('deletion.export')} onPress={onExport} />
+          )}
         </SectionHeader>
         <ListCard>
           {COUNTS.map(({ name, icon }) => {
             const label = t(`deletion.counts.${name}`);
             const value = data ? formatQuantity(data[name]) : MISSING_VALUE;
             return (
-              <View key={name} accessible role="group" aria-label={t('common:fieldValue', { label, value })}>
+              <View
+                key={name}
+                accessible
+                role="group"
+                aria-label={t('common:fieldValue', { label, value })}
+              >
                 <SettingsRow icon={icon} label={label}>
-                  {isPending ? <SkeletonBlock width={24} /> : <Text color="textMuted">{value}</Text>}
+                  {isPending ? (
+                    <SkeletonBlock width={24} />
+                  ) : (
+                    <Text color="textMuted">{value}</Text>
+                  )}
                 </SettingsRow>
               </View>
             );

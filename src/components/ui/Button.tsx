@@ -12,7 +12,11 @@ const VARIANT_COLORS = {
   secondary: { foreground: 'text', background: 'raised', border: 'borderStrong' },
   danger: { foreground: 'onAccent', background: 'negative', border: 'negative' },
   apple: { foreground: 'onAppleButton', background: 'appleButton', border: 'appleButton' },
-  google: { foreground: 'onGoogleButton', background: 'googleButton', border: 'googleButtonBorder' },
+  google: {
+    foreground: 'onGoogleButton',
+    background: 'googleButton',
+    border: 'googleButtonBorder',
+  },
 } as const satisfies Record<string, Record<string, ColorName>>;
 
 type ButtonVariant = keyof typeof VARIANT_COLORS;

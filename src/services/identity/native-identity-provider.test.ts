@@ -70,7 +70,10 @@ describe('Apple sign-in', () => {
   });
 
   it('returns the ID token with the authorization code', async () => {
-    expect(await provider.requestCredential('apple')).toEqual({ idToken: 'id-token', authorizationCode: 'code' });
+    expect(await provider.requestCredential('apple')).toEqual({
+      idToken: 'id-token',
+      authorizationCode: 'code',
+    });
   });
 
   it('requests neither name nor email', async () => {

@@ -33,7 +33,8 @@ export function createPersistOptions(): PersistOptions {
     maxAge: Infinity,
     dehydrateOptions: {
       // The default drops a query whose refetch failed, which would empty the cache while offline.
-      shouldDehydrateQuery: (query) => query.state.data !== undefined && query.gcTime > 0 && !belongsToFormerUser(query.queryKey),
+      shouldDehydrateQuery: (query) =>
+        query.state.data !== undefined && query.gcTime > 0 && !belongsToFormerUser(query.queryKey),
       shouldDehydrateMutation: () => false,
     },
   };

@@ -16,14 +16,17 @@ describe('RevocationQueue', () => {
     expect(await tokenStore.getItem('revocations')).toBeNull();
   });
 
-  it.each([SESSION_UNKNOWN, SESSION_EXPIRED])('forgets a token that gets $code', async (failure) => {
-    const { revocationQueue, tokenStore } = await createSignedOutRuntime();
-    fakeApi.setFailure('DELETE /auth/session', failure);
+  it.each([SESSION_UNKNOWN, SESSION_EXPIRED])(
+    'forgets a token that gets $code',
+    async (failure) => {
+      const { revocationQueue, tokenStore } = await createSignedOutRuntime();
+      fakeApi.setFailure('DELETE /auth/session', failure);
 
-    await revocationQueue.revokeTokens();
+      await revocationQueue.revokeTokens();
 
-    expect(await tokenStore.getItem('revocations')).toBeNull();
-  });
+      expect(await tokenStore.getItem('revocations')).toBeNull();
+    },
+  );
 
   it('keeps a token while the server fails', async () => {
     const { revocationQueue, tokenStore } = await createSignedOutRuntime();
@@ -40,6 +43,9 @@ describe('RevocationQueue', () => {
 
     await revocationQueue.revokeTokens();
 
-    expect(fakeApi.getRequests('DELETE /auth/session')).toMatchObject([{ token: 'first' }, { token: 'second' }]);
+    expect(fakeApi.getRequests('DELETE /auth/session')).toMatchObject([
+      { token: 'first' },
+      { token: 'second' },
+    ]);
   });
 });

@@ -1,4 +1,7 @@
-import { persistQueryClientSave, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 import { showCoinStories } from '@/stores/news-filter-store';
 import { useSessionStore } from '@/stores/session-store';
 import { useSnackbarStore } from '@/stores/snackbar-store';
@@ -118,7 +121,11 @@ describe('a 401', () => {
     const { api } = await createSignedInRuntime();
     fakeApi.setFailure('GET /watch', SESSION_UNKNOWN);
 
-    await Promise.allSettled([waitForMessage(), api.request('GET /watch'), api.request('GET /watch')]);
+    await Promise.allSettled([
+      waitForMessage(),
+      api.request('GET /watch'),
+      api.request('GET /watch'),
+    ]);
 
     expect(useSnackbarStore.getState()).toEqual({
       content: { message: "You've been signed out. Sign in again to continue." },
@@ -141,7 +148,9 @@ describe('a 401', () => {
 
     await Promise.allSettled([waitForMessage(), api.request('GET /watch')]);
 
-    expect(await findStorageKeys(USER_DATA_PATTERN)).toEqual([expect.stringMatching(/^holding-write/)]);
+    expect(await findStorageKeys(USER_DATA_PATTERN)).toEqual([
+      expect.stringMatching(/^holding-write/),
+    ]);
   });
 });
 

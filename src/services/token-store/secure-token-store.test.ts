@@ -12,7 +12,9 @@ describe('secure token store', () => {
   it('keeps a token out of backups to other devices', async () => {
     await secureTokenStore.setItem('session', 'token');
 
-    expect(setItemAsync).toHaveBeenCalledWith('session', 'token', { keychainAccessible: 'this-device-only' });
+    expect(setItemAsync).toHaveBeenCalledWith('session', 'token', {
+      keychainAccessible: 'this-device-only',
+    });
   });
 
   it('reads a token from the keychain', async () => {
