@@ -1,6 +1,7 @@
 import { useAccountSync } from '@/hooks/account/useAccountSync';
 import { useConnectivity } from '@/hooks/app/useConnectivity';
 import { useCoinListPolling } from '@/hooks/market/useCoins';
+import { useDisplayCurrency } from '@/hooks/market/useDisplayCurrency';
 import { useHoldingQueueSender } from '@/hooks/portfolio/useHoldingQueueSender';
 import { useForegroundPushes } from '@/hooks/notification/useForegroundPushes';
 import { usePushRegistration } from '@/hooks/notification/usePushRegistration';
@@ -10,6 +11,8 @@ export function BackgroundTasks(): null {
   useConnectivity();
   useAccountSync();
   useCoinListPolling();
+  // Loads the fiat rates before any screen needs them, so that they are cached for offline use.
+  useDisplayCurrency();
   useHoldingQueueSender();
   usePushRegistration();
   useForegroundPushes();

@@ -53,6 +53,7 @@ export function HoldingFormFields(): ReactNode {
       <BuyDateField />
       <FormikTextField
         multiline
+        scrollEnabled={false}
         name="note"
         label={t('form.note')}
         placeholder={t('form.notePlaceholder')}

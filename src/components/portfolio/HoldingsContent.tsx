@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { useIsSignedIn } from '@/hooks/account/useSession';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
 import { useCoinList } from '@/hooks/market/useCoins';
 import { useHoldingsQuery } from '@/hooks/portfolio/useHoldings';
 import { PortfolioSkeleton } from './PortfolioSkeleton';
@@ -20,6 +21,7 @@ export function HoldingsContent({
   children,
 }: HoldingsContentProps): ReactNode {
   const isSignedIn = useIsSignedIn();
+  const isOffline = useIsOffline();
   const holdingsQuery = useHoldingsQuery();
   const coinList = useCoinList();
   if (!isSignedIn) {
@@ -30,7 +32,7 @@ export function HoldingsContent({
   const list = isLoadingPrices ? <PortfolioSkeleton /> : children;
   return (
     <>
-      <StaleDataBanner query={holdingsQuery} />
+      <StaleDataBanner query={isOffline ? coinList : holdingsQuery} />
       <RejectedWriteNotice />
       {isEmpty ? (
         <QueryContent query={holdingsQuery} skeleton={<PortfolioSkeleton />}>
