@@ -32,7 +32,9 @@ test('a holding added and edited offline syncs after a restart', async ({ app, a
   const portfolio = new PortfolioPage(app);
   await app.launch({ as: 'free', path: 'portfolio' });
   await page.waitForFunction(() =>
-    ['"holdings"', '"Bitcoin"', '"EUR"'].every((text) => localStorage['query-cache']?.includes(text)),
+    ['"holdings"', '"Bitcoin"', '"EUR"'].every((text) =>
+      localStorage['query-cache']?.includes(text),
+    ),
   );
   await page.route(`${API_URL}/**`, (route) => route.abort());
 

@@ -30,3 +30,9 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ uses24hourClock: true }],
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+// The sheet's own scrollables attach to native view handles, which the test renderer lacks.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  BottomSheetScrollView: require('react-native').ScrollView,
+  BottomSheetFlatList: require('react-native').FlatList,
+}));

@@ -28,7 +28,9 @@ describe('holdingFormSchema', () => {
     ['avgBuyPrice', '0.0000000000000000001', 'Use at most 18 decimal places'],
     ['buyDate', '2026-01-16', "Buy date can't be in the future"],
   ])('rejects the %s "%s" with "%s"', (name, text, message) => {
-    expect(() => holdingFormSchema.validateSync({ ...VALID_VALUES, [name]: text })).toThrow(message);
+    expect(() => holdingFormSchema.validateSync({ ...VALID_VALUES, [name]: text })).toThrow(
+      message,
+    );
   });
 
   it.each([

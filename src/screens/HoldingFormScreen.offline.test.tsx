@@ -62,6 +62,9 @@ describe('offline holding writes', () => {
   });
 
   it('keeps a queued write when the query cache is corrupt', async () => {
+    // React Query logs the cache that it discards.
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     fakeApi.isUnreachable = true;
     await queueWrite('create');
     await AsyncStorage.setItem('query-cache', '{"clientState":');

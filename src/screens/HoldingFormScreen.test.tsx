@@ -4,7 +4,14 @@ import { Platform } from 'react-native';
 import { buildUser } from '../../dev/fake-api/fixtures/account';
 import { buildHolding } from '../../dev/fake-api/fixtures/portfolio';
 import { fakeApi } from '../../test/fake-api';
-import { buildHoldings, fillField, openAddForm, openEditForm, openPortfolio, saveQuantity } from '../../test/portfolio';
+import {
+  buildHoldings,
+  fillField,
+  openAddForm,
+  openEditForm,
+  openPortfolio,
+  saveQuantity,
+} from '../../test/portfolio';
 import { pressButton } from '../../test/render-app';
 
 /** Answers the platform's date picker as its native side does. */

@@ -4,7 +4,7 @@ import type { HoldingWrite } from '@/domain/holding-writes';
 import { useUserId } from '@/hooks/account/useSession';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import { enqueueWrite, removeRejectedWrites } from '@/stores/holding-queue-store';
-import { showSnackbar } from '@/stores/snackbar-store';
+import { hideSnackbar, showSnackbar } from '@/stores/snackbar-store';
 import { useHoldings } from './useHoldings';
 
 export function useIsPortfolioFull(): boolean {
@@ -34,6 +34,8 @@ export function useSaveHoldingWrite(): (write: HoldingWrite) => Promise<boolean>
       showSnackbar({ message: t('errors.storageFailed') });
       return false;
     }
+    // The message of an earlier failure would read as the result of this write.
+    hideSnackbar();
     removeRejectedWrites(write.holding.id).catch(crashReporter.recordError);
     return true;
   };

@@ -1,6 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { array, assert, asyncProperty, constantFrom, nat, record } from 'fast-check';
-import { API_ERRORS, getQueuedWrites, queueWrite, reloadQueue, startSender } from '../../../test/holding-queue';
+import {
+  API_ERRORS,
+  getQueuedWrites,
+  queueWrite,
+  reloadQueue,
+  startSender,
+} from '../../../test/holding-queue';
 
 const LATENCY_MS = 200;
 const FAULTS = ['none', 'network', 'lostResponse', 'internal', 'throttled', 'expired'] as const;
