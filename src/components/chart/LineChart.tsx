@@ -156,7 +156,13 @@ function ChartPlot({
       {hasExtremeLabels &&
         extremeLabels.map(({ point, top }) => (
           <ChartLabel key={top} x={scaleTime(point.time)} top={top} chartWidth={width}>
-            <Text size="xs" font="mono" color="textMuted" maxFontSizeMultiplier={1}>
+            <Text
+              size="xs"
+              font="mono"
+              color="textMuted"
+              maxFontSizeMultiplier={1}
+              style={moment && styles.opaqueLabel}
+            >
               {formatValue(point.value)}
             </Text>
           </ChartLabel>
@@ -181,6 +187,8 @@ function ChartPlot({
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   empty: { justifyContent: 'center' },
-});
+  // Keeps the vertical line of `moment` from striking through the digits.
+  opaqueLabel: { borderRadius: theme.radii.tag, backgroundColor: theme.colors.canvas },
+}));

@@ -11,12 +11,13 @@ import { SearchInput } from '@/components/ui/SearchInput';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { searchCoins } from '@/domain/coin-search';
+import { selectLeadingCoins } from '@/domain/leading-coins';
 import { toggleValue } from '@/domain/news-filter';
 import { useCoinList, useCoinsByIds } from '@/hooks/market/useCoins';
 import type { Coin } from '@/services/api/schema';
 import type { FilterControlProps } from './filter-control-props';
 
-const SUGGESTED_COIN_COUNT = 7;
+const SUGGESTED_COIN_COUNT = 8;
 
 /** Offers the top coins and the selected ones or, during a search, the best matches. */
 export function CoinsControl({ filter, onChange }: FilterControlProps): ReactNode {
@@ -25,12 +26,11 @@ export function CoinsControl({ filter, onChange }: FilterControlProps): ReactNod
   const coinList = useCoinList();
   const selectedCoins = useCoinsByIds(filter.coinIds);
   const isSearching = searchText.trim() !== '';
-  const matches = searchCoins(coinList.data?.items ?? [], searchText).slice(
-    0,
-    SUGGESTED_COIN_COUNT,
-  );
-  const otherSelectedCoins = selectedCoins.filter((coin) => !matches.includes(coin));
-  const offeredCoins = isSearching ? matches : [...matches, ...otherSelectedCoins];
+  const rankedCoins = coinList.data?.items ?? [];
+  const matches = searchCoins(rankedCoins, searchText).slice(0, SUGGESTED_COIN_COUNT);
+  const leadingCoins = selectLeadingCoins(rankedCoins, SUGGESTED_COIN_COUNT);
+  const otherSelectedCoins = selectedCoins.filter((coin) => !leadingCoins.includes(coin));
+  const offeredCoins = isSearching ? matches : [...leadingCoins, ...otherSelectedCoins];
 
   const toggleCoin = (coin: Coin): void => {
     onChange({ coinIds: toggleValue(filter.coinIds, coin.id) });

@@ -1,4 +1,3 @@
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import { useNewsFilter } from '@/hooks/news/useNewsFilter';
 import { changeNewsFilter } from '@/stores/news-filter-store';
 import { ActiveFilterChips } from './ActiveFilterChips';
 import { FilterForm } from './FilterForm';
+import { FiltersButton } from './FiltersButton';
 import { TimeframeControl } from './TimeframeControl';
 
 export function FilterBar(): ReactNode {
@@ -33,13 +33,8 @@ export function FilterBar(): ReactNode {
   return (
     <View style={styles.bar}>
       <Row wraps gap="xxs" style={styles.controls}>
-        <Row gap="xxs" style={styles.chips}>
-          <Chip
-            icon={SlidersHorizontal}
-            label={t('filter.open')}
-            isSelected={hasSelections}
-            onPress={sheet.open}
-          />
+        <Row style={styles.chips}>
+          <FiltersButton isActive={hasSelections} onPress={sheet.open} />
           <Chip
             role="checkbox"
             label={t('filter.myCoins')}
@@ -57,16 +52,12 @@ export function FilterBar(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create((theme, rt) => {
-  // The three controls need 304 points to share one line.
-  const isNarrow = rt.screen.width < 350;
-  return {
-    bar: {
-      paddingVertical: theme.spacing.xs,
-      borderBottomWidth: 1,
-      borderBottomColor: theme.colors.border,
-    },
-    controls: { paddingHorizontal: isNarrow ? theme.spacing.xxs : theme.spacing.gutter },
-    chips: { flexGrow: 1, columnGap: isNarrow ? theme.spacing.xxs : theme.spacing.xs },
-  };
-});
+const styles = StyleSheet.create((theme) => ({
+  bar: {
+    paddingVertical: theme.spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: theme.colors.border,
+  },
+  controls: { paddingHorizontal: theme.spacing.gutter },
+  chips: { flexGrow: 1 },
+}));

@@ -31,6 +31,7 @@ export function StoryCoinCard({ prices, publishedAt, isLoading }: StoryCoinCardP
   const history = usePriceHistory(prices.coinId, getStoryChartPeriod(publishedAt, storyAgeMs));
   const heldQuantity = useHeldQuantity(prices.coinId);
   const laterPoints = history.data?.points.filter(({ time }) => time >= publicationTime) ?? [];
+  const trendColor = isFalling(laterPoints) ? 'negative' : 'positive';
   const periodProps = { storyAgeMs, isLoading };
 
   return (
@@ -40,7 +41,7 @@ export function StoryCoinCard({ prices, publishedAt, isLoading }: StoryCoinCardP
         query={history}
         label={t('story.chart')}
         height={CHART_HEIGHT}
-        color={isFalling(laterPoints) ? 'negative' : 'positive'}
+        color={laterPoints.length > 1 ? trendColor : 'accent'}
         moment={{ time: publicationTime, label: t('story.published') }}
       />
       <StatRow>

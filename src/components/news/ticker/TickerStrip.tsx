@@ -6,6 +6,7 @@ import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { PriceStatusBadge } from '@/components/market/PriceStatusBadge';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { selectLeadingCoins } from '@/domain/leading-coins';
 import { useCoinList } from '@/hooks/market/useCoins';
 import { useIsPriceDelayed, useLiveCoins } from '@/hooks/market/useLiveCoin';
 import type { Coin } from '@/services/api/schema';
@@ -28,7 +29,7 @@ export function TickerStrip(): ReactNode {
   const { t } = useTranslation('news');
   const { canvas } = useUnistyles().theme.colors;
   const { data, isPending } = useCoinList();
-  const coins = useMemo(() => data?.items.slice(0, TICKER_COIN_COUNT) ?? [], [data]);
+  const coins = useMemo(() => selectLeadingCoins(data?.items ?? [], TICKER_COIN_COUNT), [data]);
 
   if (coins.length === 0) {
     return (
