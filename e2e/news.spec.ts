@@ -74,10 +74,9 @@ test('a coin filter still applies after a restart', async ({ app }) => {
   await feed.applyFilters();
 
   await app.page.reload();
-  await feed.waitForRows(1);
 
   await expect(feed.getFilterChip('SOL')).toBeVisible();
-  expect((await feed.listRowTexts()).filter((text) => !/SOL|Solana/.test(text))).toEqual([]);
+  expect(await feed.listStoriesNotMatching(/SOL|Solana/)).toEqual([]);
 });
 
 test('a locked sentiment filter works after a purchase', async ({ app }) => {
@@ -90,6 +89,5 @@ test('a locked sentiment filter works after a purchase', async ({ app }) => {
   await feed.applyFilters();
 
   await expect(feed.getFilterChip('Bearish')).toBeVisible();
-  await feed.waitForRows(1);
-  expect((await feed.listRowTexts()).filter((text) => !text.endsWith('Bearish'))).toEqual([]);
+  expect(await feed.listStoriesNotMatching(/Bearish$/)).toEqual([]);
 });

@@ -1,5 +1,7 @@
 import type { AppPage } from './app.page';
 
+const AD_LABEL = 'Advertisement';
+
 export class FeedPage {
   constructor(private readonly app: AppPage) {}
 
@@ -14,9 +16,15 @@ export class FeedPage {
       );
   }
 
+  async listStoriesNotMatching(pattern: RegExp) {
+    await this.waitForRows(1);
+    const rowTexts = await this.listRowTexts();
+    return rowTexts.filter((text) => !text.startsWith(AD_LABEL) && !pattern.test(text));
+  }
+
   async listAdRowIndexes() {
     const rowTexts = await this.listRowTexts();
-    return rowTexts.flatMap((text, index) => (text.startsWith('Advertisement') ? [index] : []));
+    return rowTexts.flatMap((text, index) => (text.startsWith(AD_LABEL) ? [index] : []));
   }
 
   async waitForRows(rowCount: number) {

@@ -144,7 +144,7 @@ describe('Feed filters', () => {
     await pressButton('Filters');
     await screen.findByText('Show 200+ stories');
 
-    await pressCheckbox('Solana (SOL)');
+    await pressCheckbox('Solana, SOL');
 
     expect(await screen.findByText('Show 42 stories')).toBeOnTheScreen();
   });

@@ -103,7 +103,7 @@ describe('Impact estimate', () => {
   it('opens the Paywall for a free user', async () => {
     await renderApp({ path, user: buildUser() });
 
-    await pressButton('Unlock with Premium');
+    await pressButton('Unlock');
 
     expect(await screen.findByText('Candlewire Premium')).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ShareIcon from 'lucide-react-native/icons/share';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openArticle, shareStory } from '@/components/news/story/story-actions';
@@ -7,6 +8,7 @@ import { StoryContent } from '@/components/news/story/StoryContent';
 import { StoryPlaceholder } from '@/components/news/story/StoryPlaceholder';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
@@ -14,11 +16,12 @@ import { useListedStory, useStoryDetail } from '@/hooks/news/useStory';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function StoryScreen({ route }: ScreenProps<'Story'>): ReactNode {
-  const { t } = useTranslation('news');
+  const { t } = useTranslation(['news', 'common']);
   const { storyId } = route.params;
   const detail = useStoryDetail(storyId);
   const listedStory = useListedStory(storyId);
   const story = detail.data ?? listedStory;
+  const retryDetail = (): void => void detail.refetch();
 
   const footer = story && (
     <Button
@@ -40,10 +43,18 @@ export function StoryScreen({ route }: ScreenProps<'Story'>): ReactNode {
         )}
       </StackHeader>
       <StaleDataBanner query={detail} />
+      {story && detail.isLoadingError && (
+        <Notice
+          isFullWidth
+          icon={TriangleAlert}
+          message={t('story.detailFailed')}
+          action={{ label: t('common:retry'), onPress: retryDetail }}
+        />
+      )}
       {story ? (
         <StoryContent key={storyId} story={story} detail={detail} />
       ) : (
-        <StoryPlaceholder error={detail.error} onRetry={() => void detail.refetch()} />
+        <StoryPlaceholder error={detail.error} onRetry={retryDetail} />
       )}
     </Screen>
   );

@@ -1,9 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Divider } from '@/components/ui/Divider';
+import { NewItemsPill } from '@/components/ui/NewItemsPill';
 import { PagedListFooter } from '@/components/ui/PagedListFooter';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { buildFeedItems, countNewStories, type FeedItem } from '@/domain/feed';
@@ -12,7 +14,6 @@ import { useIsPremium } from '@/hooks/account/useSession';
 import { loadNextPage } from '@/hooks/app/usePagedQuery';
 import { type FirstPageSnapshot, useFeedPages } from '@/hooks/news/useFeed';
 import { FeedRow } from './FeedRow';
-import { NewStoriesPill } from './NewStoriesPill';
 
 const MAX_TOP_OFFSET_POINTS = 24;
 
@@ -24,14 +25,16 @@ interface FeedListProps {
 
 /** At its top the list follows `latestSnapshot`. While scrolled it keeps its rows where they are. */
 export function FeedList({ params, latestSnapshot, onRefresh }: FeedListProps): ReactNode {
+  const { t } = useTranslation('news');
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const hasAds = !useIsPremium();
   const [pinnedSnapshot, setPinnedSnapshot] = useState<FirstPageSnapshot | null>(null);
   const shownSnapshot = pinnedSnapshot ?? latestSnapshot;
   const pages = useFeedPages(params, shownSnapshot);
   const items = useMemo(() => buildFeedItems(pages.data ?? [], { hasAds }), [pages.data, hasAds]);
-  const newStoryCount = countNewStories(shownSnapshot.page, latestSnapshot.page);
-  const isWholePageNew = newStoryCount === latestSnapshot.page.items.length;
+  const latestPage = latestSnapshot.page;
+  const newStoryCount = countNewStories(shownSnapshot.page, latestPage);
+  const isCountCapped = newStoryCount === latestPage.items.length && latestPage.nextCursor !== null;
   useScrollToTop(listRef);
 
   const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
@@ -64,9 +67,8 @@ export function FeedList({ params, latestSnapshot, onRefresh }: FeedListProps): 
         keyboardDismissMode="on-drag"
       />
       {newStoryCount > 0 && (
-        <NewStoriesPill
-          count={newStoryCount}
-          isCapped={isWholePageNew && latestSnapshot.page.nextCursor !== null}
+        <NewItemsPill
+          label={t(isCountCapped ? 'newStoriesCapped' : 'newStories', { count: newStoryCount })}
           onPress={showNewStories}
         />
       )}

@@ -23,7 +23,7 @@ export function LockedImpact(): ReactNode {
       </StatRow>
       <Text color="textSecondary">{t('impact.locked')}</Text>
       <ImpactFooter
-        message={t('impact.disclaimer')}
+        message={t('impact.lockedFooter')}
         action={{
           label: t('impact.unlock'),
           onPress: () => navigation.navigate('Paywall', { reason: 'impact' }),

@@ -1,3 +1,4 @@
+import type { QueryStatus } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
@@ -19,12 +20,16 @@ const CHART_HEIGHT = 124;
 interface StoryCoinCardProps {
   prices: StoryCoinPrices;
   publishedAt: string;
-  /** The story's detail, which has the later prices, is still loading. */
-  isLoading: boolean;
+  /** Of the story's detail, which has the later prices. */
+  detailStatus: QueryStatus;
 }
 
 /** What a tagged coin's price, and the user's holding of it, did after publication. */
-export function StoryCoinCard({ prices, publishedAt, isLoading }: StoryCoinCardProps): ReactNode {
+export function StoryCoinCard({
+  prices,
+  publishedAt,
+  detailStatus,
+}: StoryCoinCardProps): ReactNode {
   const { t } = useTranslation('news');
   const publicationTime = Date.parse(publishedAt);
   const storyAgeMs = useServerNow() - publicationTime;
@@ -32,18 +37,22 @@ export function StoryCoinCard({ prices, publishedAt, isLoading }: StoryCoinCardP
   const heldQuantity = useHeldQuantity(prices.coinId);
   const laterPoints = history.data?.points.filter(({ time }) => time >= publicationTime) ?? [];
   const trendColor = isFalling(laterPoints) ? 'negative' : 'positive';
-  const periodProps = { storyAgeMs, isLoading };
+  const periodProps = { storyAgeMs, isLoading: detailStatus === 'pending' };
+  // The screen's banner already reports that failure.
+  const isChartOmitted = detailStatus === 'error' && history.isLoadingError;
 
   return (
     <Card style={styles.card}>
       <StoryCoinHeader coinId={prices.coinId} />
-      <PriceChart
-        query={history}
-        label={t('story.chart')}
-        height={CHART_HEIGHT}
-        color={laterPoints.length > 1 ? trendColor : 'accent'}
-        moment={{ time: publicationTime, label: t('story.published') }}
-      />
+      {!isChartOmitted && (
+        <PriceChart
+          query={history}
+          label={t('story.chart')}
+          height={CHART_HEIGHT}
+          color={laterPoints.length > 1 ? trendColor : 'accent'}
+          moment={{ time: publicationTime, label: t('story.published') }}
+        />
+      )}
       <StatRow>
         <PeriodChangeStat period="1h" percent={prices.change1hPct} {...periodProps} />
         <PeriodChangeStat period="24h" percent={prices.change24hPct} {...periodProps} />

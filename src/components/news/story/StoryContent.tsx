@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -39,9 +38,6 @@ export function StoryContent({ story, detail }: StoryContentProps): ReactNode {
             {story.summary}
           </Text>
         )}
-        {detail.isLoadingError && (
-          <ErrorState isCompact error={detail.error} onRetry={() => void detail.refetch()} />
-        )}
       </View>
       {story.coins.length > 0 && (
         <View>
@@ -52,7 +48,7 @@ export function StoryContent({ story, detail }: StoryContentProps): ReactNode {
                 key={prices.coinId}
                 prices={prices}
                 publishedAt={story.publishedAt}
-                isLoading={detail.isPending}
+                detailStatus={detail.status}
               />
             ))}
           </View>

@@ -84,5 +84,5 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.border,
   },
   placeholder: { paddingHorizontal: theme.spacing.gutter },
-  delayedTag: { paddingLeft: theme.spacing.gutter },
+  delayedTag: { paddingLeft: theme.spacing.gutter, paddingRight: theme.spacing.xs },
 }));
