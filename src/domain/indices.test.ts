@@ -1,5 +1,12 @@
 import type { CycleBand, CyclePhase } from '@/services/api/schema';
-import { countBandValues, findPastValue, findPhaseStartDate, getFractionOfBand } from './indices';
+import {
+  countBandValues,
+  findPastValue,
+  findPhaseStartDate,
+  getFractionOfBand,
+  unwrapCycleValues,
+  wrapCycleValue,
+} from './indices';
 
 const LATE_BULL_BAND: CycleBand = { phase: 'late_bull', minValue: 46, maxValue: 70 };
 
@@ -36,6 +43,28 @@ describe('findPhaseStartDate', () => {
 
   it('returns undefined when the whole history is one phase', () => {
     expect(findPhaseStartDate(buildHistory(['bear', 'bear']))).toBeUndefined();
+  });
+});
+
+describe('unwrapCycleValues', () => {
+  it.each([
+    { values: [40, 45, 43], expected: [40, 45, 43] },
+    { values: [99, 100, 0, 3], expected: [99, 100, 101, 104] },
+    { values: [1, 100, 2], expected: [1, -1, 2] },
+  ])('plots $values as $expected', ({ values, expected }) => {
+    const points = unwrapCycleValues(values.map((value, time) => ({ time, value })));
+
+    expect(points.map((point) => point.value)).toEqual(expected);
+  });
+});
+
+describe('wrapCycleValue', () => {
+  it.each([
+    [100, 100],
+    [101, 0],
+    [-1, 100],
+  ])('restores %i to %i', (value, expected) => {
+    expect(wrapCycleValue(value)).toBe(expected);
   });
 });
 

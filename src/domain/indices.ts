@@ -3,6 +3,7 @@ import type { CycleBand, CycleIndexReading } from '@/services/api/schema';
 import type { ChartPoint } from './chart';
 
 export const MAX_INDEX_VALUE = 100;
+const CYCLE_LENGTH = MAX_INDEX_VALUE + 1;
 
 /** `date` is a UTC day, like `2026-01-15`. */
 export interface IndexReading {
@@ -16,6 +17,24 @@ export function toUtcDate(epochMs: number): string {
 
 export function toChartPoints(readings: IndexReading[]): ChartPoint[] {
   return readings.map(({ date, value }) => ({ time: Date.parse(date), value }));
+}
+
+/**
+ * Shifts values by whole cycles, so that the step from 100 to 0 continues the line instead of
+ * looking like a crash. `wrapCycleValue` restores a value.
+ */
+export function unwrapCycleValues(points: ChartPoint[]): ChartPoint[] {
+  const unwrappedPoints: ChartPoint[] = [];
+  for (const { time, value } of points) {
+    const previousValue = unwrappedPoints.at(-1)?.value ?? value;
+    const cycleCount = Math.round((previousValue - value) / CYCLE_LENGTH);
+    unwrappedPoints.push({ time, value: value + cycleCount * CYCLE_LENGTH });
+  }
+  return unwrappedPoints;
+}
+
+export function wrapCycleValue(value: number): number {
+  return value - Math.floor(value / CYCLE_LENGTH) * CYCLE_LENGTH;
 }
 
 /** Returns the value of the UTC day that is `dayCount` days before `now`, if it has a reading. */

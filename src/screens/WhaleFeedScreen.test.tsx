@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import * as WebBrowser from 'expo-web-browser';
@@ -5,7 +6,7 @@ import type { WhaleTransfer } from '@/services/api/schema';
 import { buildPremiumUser } from '../../dev/fake-api/fixtures/account';
 import { buildWhaleTransfer, buildWhaleTransferDetail } from '../../dev/fake-api/fixtures/whales';
 import { fakeApi } from '../../test/fake-api';
-import { emitStreamMessage, pressButton, renderApp } from '../../test/render-app';
+import { changeAppState, emitStreamMessage, pressButton, renderApp } from '../../test/render-app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
@@ -91,6 +92,19 @@ describe('whale feed', () => {
     await selectOption('ETH');
 
     expect(await screen.findByText('$443M')).toBeOnTheScreen();
+  });
+
+  it('removes its transfers from the stored cache when Premium ends', async () => {
+    const readCache = () => AsyncStorage.getItem('query-cache');
+    await openFeed();
+    await waitFor(async () => expect(await readCache()).toContain(DEPOSIT.txHash));
+    setTransfers([]);
+    fakeApi.setResponse('GET /me', buildPremiumUser({ isPremium: false }));
+
+    await changeAppState('background');
+    await changeAppState('active');
+
+    await waitFor(async () => expect(await readCache()).not.toContain(DEPOSIT.txHash));
   });
 });
 

@@ -23,6 +23,8 @@ const DASH_PATTERN = '4 4';
 export interface LineChartProps extends ChartFormatters {
   /** Names the chart for screen readers. */
   label: string;
+  /** Whether screen readers also hear the first, last, lowest and highest value. */
+  hasSummary?: boolean;
   /** In time order. */
   points: ChartPoint[];
   height: number;
@@ -40,7 +42,7 @@ export interface LineChartProps extends ChartFormatters {
 }
 
 export function LineChart(props: LineChartProps): ReactNode {
-  const { label, points, height, formatValue, emptyMessage } = props;
+  const { label, hasSummary = true, points, height, formatValue, emptyMessage } = props;
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const [firstPoint] = points;
@@ -67,7 +69,7 @@ export function LineChart(props: LineChartProps): ReactNode {
     <View
       accessible
       role="img"
-      aria-label={summary}
+      aria-label={hasSummary ? summary : label}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={{ height }}
     >

@@ -10,10 +10,10 @@ import { findPhaseStartDate } from '@/domain/indices';
 import type { CycleIndex } from '@/services/api/schema';
 import { formatUtcDate } from '@/utils/format-date';
 import { formatDecimal } from '@/utils/format-number';
+import { CycleIndexChart } from './CycleIndexChart';
 import { CyclePhaseBar } from './CyclePhaseBar';
 import { IconMessage } from './IconMessage';
 import { CYCLE_PHASE_COLORS } from './index-colors';
-import { IndexChart } from './IndexChart';
 
 const RATIO_NAMES = ['ratioTo200DayAverage', 'ratioTo4YearAverage'] as const;
 
@@ -29,8 +29,6 @@ export function CycleIndexSummary({ current, history, bands }: CycleIndex): Reac
     );
   }
 
-  const color = CYCLE_PHASE_COLORS[current.phase];
-  const [oldestReading = current] = history;
   const phaseStartDate = findPhaseStartDate(history);
   return (
     <>
@@ -39,18 +37,11 @@ export function CycleIndexSummary({ current, history, bands }: CycleIndex): Reac
           <Text size="xxl" font="bold">
             {current.value}
           </Text>
-          <Text font="semibold" color={color}>
+          <Text font="semibold" color={CYCLE_PHASE_COLORS[current.phase]}>
             {t(`cycle.phase.${current.phase}.name`)}
           </Text>
         </View>
-        <IndexChart
-          label={t('cycle.chart')}
-          readings={history}
-          color={color}
-          height={48}
-          startCaption={formatUtcDate(oldestReading.date)}
-          endCaption={formatUtcDate(current.date)}
-        />
+        <CycleIndexChart current={current} history={history} />
       </Row>
       <CyclePhaseBar bands={bands} reading={current} />
       <StatRow>

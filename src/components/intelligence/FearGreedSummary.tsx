@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { findPastValue, MAX_INDEX_VALUE, toUtcDate } from '@/domain/indices';
+import { findPastValue, MAX_INDEX_VALUE, toChartPoints, toUtcDate } from '@/domain/indices';
 import { useServerNow } from '@/hooks/app/useServerClock';
 import type { FearGreed } from '@/services/api/schema';
 import { formatUtcDate } from '@/utils/format-date';
@@ -50,7 +50,8 @@ export function FearGreedSummary({ current, history }: FearGreed): ReactNode {
         </Gauge>
         <IndexChart
           label={t('fearGreed.chart')}
-          readings={history}
+          points={toChartPoints(history)}
+          formatValue={String}
           color={color}
           height={64}
           startCaption={t('fearGreed.monthAgo', { value: monthAgoValue })}

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +7,11 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Stat } from '@/components/ui/Stat';
 import { Text } from '@/components/ui/Text';
-import { type BaselineComparison, compareWithBaseline } from '@/domain/track-record';
+import {
+  type BaselineComparison,
+  compareWithBaseline,
+  toWholePercent,
+} from '@/domain/track-record';
 import type { HitRates } from '@/services/api/schema';
 import { type Tone, tones } from '@/styles/tokens';
 import { formatPercent, MISSING_VALUE } from '@/utils/format-number';
@@ -17,7 +20,7 @@ import { Gauge } from './Gauge';
 const STATUS_TONES: Record<BaselineComparison | 'withheld', Tone> = {
   better: 'positive',
   inconclusive: 'accent',
-  worse: 'negative',
+  worse: 'warning',
   withheld: 'neutral',
 };
 
@@ -81,7 +84,7 @@ function formatRate(rate: string | undefined): string {
   if (rate === undefined) {
     return MISSING_VALUE;
   }
-  return formatPercent(Big(rate).times(100), { decimalPlaces: 0 });
+  return formatPercent(toWholePercent(rate), { decimalPlaces: 0 });
 }
 
 const styles = StyleSheet.create((theme) => ({

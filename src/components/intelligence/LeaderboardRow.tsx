@@ -57,6 +57,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({
           )}
         </Row>
         <View style={styles.bar}>
+          <View style={styles.zeroLine} />
           <MeterBar
             startFraction={0.5}
             endFraction={(score.toNumber() + 1) / 2}
@@ -78,12 +79,20 @@ function getEntryStatus(entry: LeaderboardEntry): 'ranked' | 'lowData' | 'noStor
   return entry.isLowData ? 'lowData' : 'ranked';
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   row: { paddingVertical: 10 },
   position: { minWidth: 16, flexShrink: 0 },
   logo: (isMuted: boolean) => ({ opacity: isMuted ? 0.55 : 1 }),
   coin: { flex: 1 },
   symbol: { minWidth: 46 },
-  bar: { width: '22%' },
+  bar: { width: '22%', paddingVertical: 3 },
+  zeroLine: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 1,
+    alignSelf: 'center',
+    backgroundColor: theme.colors.borderStrong,
+  },
   score: { minWidth: 38, flexShrink: 0 },
-});
+}));

@@ -3,12 +3,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/ui/QueryContent';
+import { countPreviewRows, MIN_PREVIEW_ROW_COUNT } from '@/domain/leaderboard';
 import type { Leaderboard } from '@/hooks/intelligence/useLeaderboard';
 import { LeaderboardCard } from './LeaderboardCard';
 import { LeaderboardSkeleton } from './LeaderboardSkeleton';
 import { Section } from './Section';
-
-const PREVIEW_ROW_COUNT = 5;
 
 export function LeaderboardSection({ query }: { query: UseQueryResult<Leaderboard> }): ReactNode {
   const { t } = useTranslation('intelligence');
@@ -25,10 +24,12 @@ export function LeaderboardSection({ query }: { query: UseQueryResult<Leaderboar
       <QueryContent
         isCompact
         query={query}
-        skeleton={<LeaderboardSkeleton rowCount={PREVIEW_ROW_COUNT} />}
+        skeleton={<LeaderboardSkeleton rowCount={MIN_PREVIEW_ROW_COUNT} />}
       >
         {({ entriesWithStories }) => (
-          <LeaderboardCard entries={entriesWithStories.slice(0, PREVIEW_ROW_COUNT)} />
+          <LeaderboardCard
+            entries={entriesWithStories.slice(0, countPreviewRows(entriesWithStories))}
+          />
         )}
       </QueryContent>
     </Section>
