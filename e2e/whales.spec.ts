@@ -27,7 +27,7 @@ test('a block with a whale transfer reaches the push, the feed and History', asy
 
   await app.getButton('Back').click();
   await app.page.getByRole('radio', { name: 'History' }).click();
-  await expect(app.getButton(/5,000 BTC/)).toBeVisible();
+  await expect(app.getButton(/^5,000 BTC \(\$300M\) moved/)).toBeVisible();
 });
 
 test('a transfer that arrives in the open feed starts an alert for moves like it', async ({

@@ -16,24 +16,20 @@ export function CycleIndexChart({ current, history }: CycleIndexChartProps): Rea
   const [oldestReading = current] = history;
   const startDate = formatUtcDate(oldestReading.date);
 
-  const formatValue = (chartValue: number): string => {
-    const value = wrapCycleValue(chartValue);
-    const { phase } = history.find((reading) => reading.value === value) ?? current;
-    return t('cycle.reading', { value, phase: t(`cycle.phase.${phase}.name`) });
-  };
+  const formatReading = ({ value, phase }: CycleIndexReading): string =>
+    t('cycle.reading', { value, phase: t(`cycle.phase.${phase}.name`) });
 
   return (
     <IndexChart
       label={t('cycle.chart', {
         startDate,
-        first: formatValue(oldestReading.value),
-        last: formatValue(current.value),
+        first: formatReading(oldestReading),
+        last: formatReading(current),
       })}
       hasSummary={false}
       points={unwrapCycleValues(toChartPoints(history))}
-      formatValue={formatValue}
+      formatValue={(value) => String(wrapCycleValue(value))}
       color={CYCLE_PHASE_COLORS[current.phase]}
-      height={48}
       startCaption={startDate}
       endCaption={formatUtcDate(current.date)}
     />

@@ -53,7 +53,6 @@ export function FearGreedSummary({ current, history }: FearGreed): ReactNode {
           points={toChartPoints(history)}
           formatValue={String}
           color={color}
-          height={64}
           startCaption={t('fearGreed.monthAgo', { value: monthAgoValue })}
           endCaption={t('fearGreed.yesterday', { value: yesterdayValue })}
         />

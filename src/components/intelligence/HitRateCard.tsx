@@ -13,7 +13,7 @@ import {
   toWholePercent,
 } from '@/domain/track-record';
 import type { HitRates } from '@/services/api/schema';
-import { type Tone, tones } from '@/styles/tokens';
+import type { Tone } from '@/styles/tokens';
 import { formatPercent, MISSING_VALUE } from '@/utils/format-number';
 import { Gauge } from './Gauge';
 
@@ -35,7 +35,6 @@ export function HitRateCard({ measure, rates, sampleCount }: HitRateCardProps): 
   const { t } = useTranslation('intelligence');
   const title = t(`trackRecord.${measure}.title`);
   const status = rates === null ? 'withheld' : compareWithBaseline(rates, sampleCount);
-  const tone = STATUS_TONES[status];
   const hitRate = formatRate(rates?.hitRate);
   return (
     <Card>
@@ -44,7 +43,7 @@ export function HitRateCard({ measure, rates, sampleCount }: HitRateCardProps): 
           <Text role="heading" size="md" font="semibold">
             {title}
           </Text>
-          <Badge tone={tone} label={t(`trackRecord.status.${status}`)} />
+          <Badge tone={STATUS_TONES[status]} label={t(`trackRecord.status.${status}`)} />
         </Row>
         <Text size="xs" color="textMuted">
           {t(`trackRecord.${measure}.description`)}
@@ -56,7 +55,7 @@ export function HitRateCard({ measure, rates, sampleCount }: HitRateCardProps): 
           label={t(rates ? 'trackRecord.gauge' : 'trackRecord.withheldGauge', { title, hitRate })}
           fraction={Number(rates?.hitRate ?? 0)}
           tickFraction={rates ? Number(rates.baselineRate) : undefined}
-          color={tones[tone].foreground}
+          color="accent"
         >
           <Text size="lg" font="monoBold">
             {hitRate}
@@ -68,7 +67,7 @@ export function HitRateCard({ measure, rates, sampleCount }: HitRateCardProps): 
         <View style={styles.baseline}>
           <Stat label={t('trackRecord.baseline')}>
             <Row>
-              <View style={styles.tickLegend} />
+              {rates && <View style={styles.tickLegend} />}
               <Text size="lg" font="monoBold" color="textSecondary">
                 {formatRate(rates?.baselineRate)}
               </Text>

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { formatUtcDate } from '@/utils/format-date';
 
-interface IndexChartProps extends Omit<LineChartProps, 'formatTime'> {
+interface IndexChartProps extends Omit<LineChartProps, 'formatTime' | 'height'> {
   startCaption: string;
   endCaption: string;
 }
@@ -19,7 +19,7 @@ export function IndexChart({
 }: IndexChartProps): ReactNode {
   return (
     <View style={styles.chart}>
-      <LineChart hasExtremeLabels={false} formatTime={formatUtcDate} {...chartProps} />
+      <LineChart height={64} hasExtremeLabels={false} formatTime={formatUtcDate} {...chartProps} />
       <Row wraps justify="space-between">
         <Text size="xs" color="textMuted">
           {startCaption}

@@ -34,13 +34,13 @@ function AssetFlowRow({ flow }: { flow: AssetFlow }): ReactNode {
       <AssetLogo asset={flow.asset} size={24} />
       <View style={styles.lines}>
         <Row justify="space-between">
-          <Row wraps style={styles.asset}>
+          <View style={styles.asset}>
             <Text font="semibold">{flow.asset}</Text>
             <Text size="xs" color="textMuted">
               {amounts}
             </Text>
-          </Row>
-          <NetFlow netUsd={flow.netUsd} size="xs" />
+          </View>
+          <NetFlow netUsd={flow.netUsd} />
         </Row>
         <FlowBar flow={flow} height={4} />
       </View>

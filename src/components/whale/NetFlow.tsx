@@ -4,19 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Amount } from '@/components/ui/Amount';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import type { TextSize } from '@/styles/tokens';
 import { FLOW_COLORS } from './FlowBar';
 
 /** Shows a signed net flow like `$243M out`. */
-export function NetFlow({ netUsd, size }: { netUsd: string; size?: TextSize }): ReactNode {
+export function NetFlow({ netUsd }: { netUsd: string }): ReactNode {
   const { t } = useTranslation('whales');
   const net = Big(netUsd);
   const direction = net.gt(0) ? 'inflow' : 'outflow';
   return (
     <Row gap="xxs">
-      <Amount value={net.abs()} currency="USD" precision="compact" font="monoBold" size={size} />
+      <Amount value={net.abs()} currency="USD" precision="compact" font="monoBold" />
       {!net.eq(0) && (
-        <Text size={size} font="semibold" color={FLOW_COLORS[direction]}>
+        <Text font="semibold" color={FLOW_COLORS[direction]}>
           {t(`flow.suffix.${direction}`)}
         </Text>
       )}

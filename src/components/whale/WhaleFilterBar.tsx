@@ -21,7 +21,7 @@ export function WhaleFilterBar({ filter, onFilterChange }: WhaleFilterProps): Re
     label: t('filter.atLeast', { value: formatMoney(value, 'USD', { precision: 'compact' }) }),
   }));
   return (
-    <View>
+    <View style={styles.bar}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <Row role="radiogroup" aria-label={t('filter.asset')} style={styles.control}>
           <Chip
@@ -55,5 +55,6 @@ export function WhaleFilterBar({ filter, onFilterChange }: WhaleFilterProps): Re
 }
 
 const styles = StyleSheet.create((theme) => ({
+  bar: { paddingBottom: theme.spacing.xxs },
   control: { paddingHorizontal: theme.spacing.gutter },
 }));

@@ -101,5 +101,5 @@ export function WhaleList({
 const styles = StyleSheet.create((theme) => ({
   list: { flex: 1 },
   item: { paddingHorizontal: theme.spacing.gutter },
-  header: { paddingVertical: theme.spacing.xs },
+  header: { paddingVertical: theme.spacing.xxs },
 }));
