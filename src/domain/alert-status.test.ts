@@ -19,7 +19,7 @@ describe('describeAlertStatus', () => {
     ['Watching transfers · Never fired', { type: 'whale', currentValue: null }],
     ['Fired 09:39 at $3,010.00', { state: 'triggered', lastFiredAt, lastFiredValue: '3010' }],
     ['Never fired', { state: 'paused' }],
-    ['Off since Premium ended · Never fired', { state: 'disabled_downgrade' }],
+    ['Premium ended · Never fired', { state: 'disabled_downgrade' }],
   ])('reports "%s"', (expected, overrides) => {
     expect(describeAlertStatus(buildAlert(overrides), context)).toBe(expected);
   });

@@ -20,10 +20,16 @@ import { formatParty } from './format-party';
 interface WhaleRowProps {
   transfer: WhaleTransfer;
   onPress: (transfer: WhaleTransfer) => void;
+  /** Replaces the transfer's age. */
+  timeLabel?: string;
 }
 
 /** Has vertical padding only. A transfer whose amounts are withheld shows blurred placeholders. */
-export const WhaleRow = memo(function WhaleRow({ transfer, onPress }: WhaleRowProps): ReactNode {
+export const WhaleRow = memo(function WhaleRow({
+  transfer,
+  onPress,
+  timeLabel,
+}: WhaleRowProps): ReactNode {
   const { t } = useTranslation('whales');
   const now = useServerNow();
   const { asset, amount, usdValue, fromLabel, toLabel } = transfer;
@@ -64,7 +70,7 @@ export const WhaleRow = memo(function WhaleRow({ transfer, onPress }: WhaleRowPr
               <Party label={toLabel} />
             </Row>
             <Text size="xs" color="textMuted">
-              {t('row.chainAndAge', { chain, age: formatAge(transfer.ts, now) })}
+              {t('row.chainAndAge', { chain, age: timeLabel ?? formatAge(transfer.ts, now) })}
             </Text>
           </Row>
         </View>

@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { WhaleRow } from '@/components/whale/WhaleRow';
 import { getWhalePeriod } from '@/domain/alert-event';
+import { describeTimeOffset } from '@/domain/alert-text';
 import { useIsPremium } from '@/hooks/account/useSession';
 import { useWhaleTransfers } from '@/hooks/whale/useWhaleTransfers';
 import type { AlertEvent, WhaleTransfer } from '@/services/api/schema';
@@ -61,7 +62,12 @@ function TransferList({ event }: { event: AlertEvent }): ReactNode {
       {(transfers) => (
         <ListCard>
           {transfers.map((transfer) => (
-            <WhaleRow key={transfer.id} transfer={transfer} onPress={openTransfer} />
+            <WhaleRow
+              key={transfer.id}
+              transfer={transfer}
+              timeLabel={describeTimeOffset(transfer.ts, event.firedAt)}
+              onPress={openTransfer}
+            />
           ))}
         </ListCard>
       )}
