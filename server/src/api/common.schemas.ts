@@ -7,6 +7,14 @@ export const decimalSchema = z.string().meta({ format: 'decimal' });
 
 export const dateTimeSchema = z.iso.datetime();
 
+/** A time in a request, limited to years that PostgreSQL reads from an ISO string. */
+export const dateTimeInputSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text))
+  .refine((time) => time.getUTCFullYear() >= 1970 && time.getUTCFullYear() <= 9999, {
+    error: 'must be in the years 1970 to 9999',
+  });
+
 export const idSchema = z.uuid();
 
 /** A decimal in a request. It may be negative, so refine it with the field's own range. */

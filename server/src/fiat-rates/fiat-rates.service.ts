@@ -30,7 +30,8 @@ export class FiatRatesService implements OnModuleInit {
       this.jobs.registerRecurringJob({
         name: 'poll-fiat-rates',
         intervalMs: POLL_INTERVAL_MS,
-        run: (signal) => this.health.trackAttempt(SOURCE_NAME, () => this.pollRates(url, signal)),
+        run: (signal) =>
+          this.health.trackAttempt(SOURCE_NAME, signal, () => this.pollRates(url, signal)),
       });
     }
   }

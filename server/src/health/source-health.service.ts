@@ -29,12 +29,17 @@ export class SourceHealthService {
     await this.repository.saveStatus({ name, error: describeSourceError(error) });
   }
 
-  /** Runs `readSource` and records its outcome instead of throwing. */
-  async trackAttempt(name: string, readSource: () => Promise<void>): Promise<void> {
+  /** Runs `readSource` and records its outcome. Throws if `signal` aborted the read. */
+  async trackAttempt(
+    name: string,
+    signal: AbortSignal,
+    readSource: () => Promise<void>,
+  ): Promise<void> {
     try {
       await readSource();
       await this.recordSuccess(name);
     } catch (error) {
+      signal.throwIfAborted();
       await this.recordFailure(name, error);
     }
   }

@@ -23,8 +23,13 @@ export class PricesService {
       return this.repository.saveQuotes(quotes, source, transaction);
     });
     if (coinIds.length > 0) {
-      await this.broadcast.publish('prices');
-      await this.events.emitAsync(PRICES_UPDATED, { coinIds } satisfies PricesUpdatedEvent);
+      await this.announcePrices(coinIds);
     }
+  }
+
+  /** Tells every process about the stored prices of `coinIds`, and waits for this one's listeners. */
+  async announcePrices(coinIds: string[]): Promise<void> {
+    await this.broadcast.publish('prices');
+    await this.events.emitAsync(PRICES_UPDATED, { coinIds } satisfies PricesUpdatedEvent);
   }
 }

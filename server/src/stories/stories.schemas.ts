@@ -3,6 +3,7 @@ import {
   coinIdSchema,
   createCommaListSchema,
   createTextSchema,
+  dateTimeInputSchema,
   dateTimeSchema,
   decimalSchema,
   idSchema,
@@ -25,20 +26,13 @@ export const sentimentLabelSchema = z
 const timeframeSchema = z.enum(['1h', '24h', '7d']).meta({ id: 'StoryTimeframe' });
 const sentimentSideSchema = z.enum(['bullish', 'neutral', 'bearish']);
 
-const timeBoundSchema = z.iso
-  .datetime({ offset: true })
-  .transform((text) => new Date(text))
-  .refine((time) => time.getTime() >= 0 && time.getUTCFullYear() <= 9999, {
-    error: 'must be in the years 1970 to 9999',
-  });
-
 export const storyFilterSchema = z.object({
   coinIds: createCommaListSchema(coinIdSchema, MAX_COIN_FILTER_COUNT)
     .optional()
     .describe(`Up to ${MAX_COIN_FILTER_COUNT} comma-separated coin ids.`),
   timeframe: timeframeSchema.optional(),
-  from: timeBoundSchema.optional().describe('The earliest publication time, inclusive.'),
-  to: timeBoundSchema.optional().describe('The latest publication time, inclusive.'),
+  from: dateTimeInputSchema.optional().describe('The earliest publication time, inclusive.'),
+  to: dateTimeInputSchema.optional().describe('The latest publication time, inclusive.'),
   q: createTextSchema(MAX_TEXT_LENGTH)
     .trim()
     .optional()

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   coinIdSchema,
   createDecimalInputSchema,
+  dateTimeInputSchema,
   dateTimeSchema,
   decimalSchema,
   idSchema,
@@ -12,21 +13,14 @@ import { CHAINS, WHALE_ASSETS } from './assets.js';
 const whaleAssetSchema = z.enum(WHALE_ASSETS).meta({ id: 'WhaleAsset' });
 const labelSchema = z.string().describe("An exchange's name, `mint`, `burn` or `unknown`.");
 
-const timeFilterSchema = z.iso
-  .datetime({ offset: true })
-  .transform((text) => new Date(text))
-  .refine((time) => time.getUTCFullYear() >= 1970 && time.getUTCFullYear() <= 9999, {
-    error: 'must be in the years 1970 to 9999',
-  });
-
 export const whaleQuerySchema = pageQuerySchema.extend({
   asset: whaleAssetSchema.optional(),
   minUsd: createDecimalInputSchema(8)
     .refine((text) => !text.startsWith('-'), { error: 'must not be negative' })
     .optional(),
   coinId: coinIdSchema.optional().describe('`bitcoin` includes WBTC, and `ethereum` WETH.'),
-  from: timeFilterSchema.optional().describe('The earliest `ts`, inclusive.'),
-  to: timeFilterSchema.optional().describe('The latest `ts`, inclusive.'),
+  from: dateTimeInputSchema.optional().describe('The earliest `ts`, inclusive.'),
+  to: dateTimeInputSchema.optional().describe('The latest `ts`, inclusive.'),
 });
 
 export const whaleTransferSchema = z

@@ -6,17 +6,16 @@ import { NO_LOSS, startWorkload } from './support/workload.js';
 
 const cluster = setUpCluster();
 
-function haveAllFailedToReconnect() {
-  const servers = [...cluster.processes.values()];
-  return servers.every((server) => server.logMessages.includes('LISTEN failed'));
+function waitForFailedReconnects() {
+  const logs = [...cluster.processes.values()].map((server) => server.logMessages);
+  logs.forEach((messages) => messages.clear());
+  return waitUntil(() => logs.every((messages) => messages.has('LISTEN failed')));
 }
 
 describe('dropping every database connection', () => {
   it('loses nothing during an evaluation', async () => {
     const workload = await startWorkload(cluster);
-    const eventsLock = await cluster.database.blockWrites('alert_events');
-    cluster.raisePrice();
-    await eventsLock.waitForWriter();
+    const { eventsLock } = await cluster.blockEvaluation();
 
     await cluster.testDatabase.dropConnections();
     await eventsLock.release();
@@ -40,7 +39,7 @@ describe('dropping every database connection', () => {
 
     await cluster.testDatabase.startOutage();
     cluster.raisePrice();
-    await waitUntil(haveAllFailedToReconnect);
+    await waitForFailedReconnects();
     await cluster.testDatabase.endOutage();
 
     expect(await workload.readOutcome()).toEqual(NO_LOSS);

@@ -17,13 +17,22 @@ async function waitForStalledSender() {
 }
 
 describe('SIGKILL of a worker', () => {
-  it('loses nothing between marking alerts as fired and writing their events', async () => {
+  it('loses nothing during an evaluation', async () => {
     const workload = await startWorkload(cluster);
-    const eventsLock = await cluster.database.blockWrites('alert_events');
-    cluster.raisePrice();
-    const { processName } = await eventsLock.waitForWriter();
+    const { evaluator, eventsLock } = await cluster.blockEvaluation();
 
-    await cluster.getProcess(processName).kill('SIGKILL');
+    await evaluator.kill('SIGKILL');
+    await eventsLock.release();
+
+    expect(await workload.readOutcome()).toEqual(NO_LOSS);
+  });
+
+  it('loses nothing during an evaluation whose price is gone before the takeover', async () => {
+    const workload = await startWorkload(cluster);
+    const { evaluator, eventsLock } = await cluster.blockEvaluation();
+
+    await evaluator.kill('SIGKILL');
+    cluster.setPrice(cluster.priceUsd - 1);
     await eventsLock.release();
 
     expect(await workload.readOutcome()).toEqual(NO_LOSS);

@@ -31,6 +31,14 @@ describe('the health routes', () => {
 
     expect(await readCatalogError(app)).toBe('The response is not valid JSON');
   });
+
+  it('do not report a read that a shutdown aborted as a failure', async () => {
+    await Promise.allSettled([app.runJob('poll-coin-catalog', AbortSignal.abort())]);
+
+    const response = await app.request().get('/health');
+
+    expect(response.body.status).toBe('ok');
+  });
 });
 
 describe('a source that refuses connections', () => {

@@ -31,7 +31,8 @@ export class CatalogService implements OnModuleInit {
         name: 'poll-coin-catalog',
         intervalMs: POLL_INTERVAL_MS,
         runsFirst: true,
-        run: (signal) => this.health.trackAttempt(SOURCE_NAME, () => this.pollCatalog(signal)),
+        run: (signal) =>
+          this.health.trackAttempt(SOURCE_NAME, signal, () => this.pollCatalog(signal)),
       });
     }
   }

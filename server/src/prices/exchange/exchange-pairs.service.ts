@@ -36,7 +36,8 @@ export class ExchangePairsService implements OnModuleInit {
         name: 'poll-exchange-pairs',
         intervalMs: POLL_INTERVAL_MS,
         runsFirst: true,
-        run: (signal) => this.health.trackAttempt(SOURCE_NAME, () => this.pollPairs(signal)),
+        run: (signal) =>
+          this.health.trackAttempt(SOURCE_NAME, signal, () => this.pollPairs(signal)),
       });
     }
   }
@@ -56,6 +57,11 @@ export class ExchangePairsService implements OnModuleInit {
       }
     }
     return { coinIdsBySymbol: await this.repository.listCoinIdsBySymbol(), usdPerUsdt };
+  }
+
+  async listMatchedCoinIds(): Promise<string[]> {
+    const coinIdsBySymbol = await this.repository.listCoinIdsBySymbol();
+    return [...coinIdsBySymbol.values()].filter((coinId) => coinId !== null);
   }
 
   private async pollPairs(signal: AbortSignal): Promise<void> {

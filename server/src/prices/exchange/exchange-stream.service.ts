@@ -59,6 +59,9 @@ export class ExchangeStreamService implements OnModuleInit {
   }
 
   private async consumeStream(signal: AbortSignal): Promise<void> {
+    // The previous holder may have died between storing a price and evaluating its alerts.
+    await this.prices.announcePrices(await this.pairs.listMatchedCoinIds());
+
     const latestBySymbol = new Map<string, Ticker>();
     let mapping: PairMapping | null = null;
     let confirmedAtMs = 0;

@@ -30,7 +30,7 @@ export class Cluster {
   database!: ClusterDatabase;
   testDatabase!: TestDatabase;
   /** Ethereum's price on the exchange. */
-  priceUsd = 3000;
+  priceUsd!: number;
   private upstreamServer!: UpstreamServer;
 
   get apis() {
@@ -38,7 +38,7 @@ export class Cluster {
   }
 
   async start() {
-    this.market.pinPrice('ethereum', this.priceUsd);
+    this.setPrice(3000);
     this.testDatabase = await createTestDatabase();
     this.database = new ClusterDatabase(this.testDatabase.url);
     this.upstreamServer = await startUpstreamServer([
@@ -92,9 +92,21 @@ export class Cluster {
 
   /** Sends a tick that raises Ethereum by one dollar. */
   raisePrice() {
-    this.priceUsd += 1;
-    this.market.pinPrice('ethereum', this.priceUsd);
+    this.setPrice(this.priceUsd + 1);
+  }
+
+  setPrice(priceUsd: number) {
+    this.priceUsd = priceUsd;
+    this.market.pinPrice('ethereum', priceUsd);
     this.exchange.sendCurrentTickers();
+  }
+
+  /** Raises the price, and holds its evaluation between marking alerts and writing their events. */
+  async blockEvaluation() {
+    const eventsLock = await this.database.blockWrites('alert_events');
+    this.raisePrice();
+    const { processName } = await eventsLock.waitForWriter();
+    return { evaluator: this.getProcess(processName), eventsLock };
   }
 
   /** Waits until a worker has stored a tick that the exchange sent after this call. */

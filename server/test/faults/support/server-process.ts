@@ -7,7 +7,7 @@ import supertest from 'supertest';
 export class ServerProcess {
   url = '';
   metricsUrl = '';
-  readonly logMessages: string[] = [];
+  readonly logMessages = new Set<string>();
   readonly started: Promise<void>;
   private readonly child;
   private readonly exited;
@@ -50,7 +50,7 @@ export class ServerProcess {
 
   private readLogLine(line: string, onListening: () => void) {
     const { message, url } = JSON.parse(line);
-    this.logMessages.push(message);
+    this.logMessages.add(message);
     if (process.env.TEST_LOG_LEVEL) {
       console.log(this.name, line);
     }
