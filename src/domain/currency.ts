@@ -19,5 +19,7 @@ export function convertCurrency(
   if (fromRate === undefined || toRate === undefined) {
     return null;
   }
-  return Big(amount).times(toRate).div(fromRate);
+  const scaledAmount = Big(amount).times(toRate);
+  // The rate of USD is 1, and big.js divides slowly even by 1.
+  return from === 'USD' ? scaledAmount : scaledAmount.div(fromRate);
 }
