@@ -85,3 +85,19 @@ describe('a pct_move alert of 5% from 3,000', () => {
     expect(await createMoveAlert()).toMatchObject({ currentValue: '-4' });
   });
 });
+
+describe('a pct_move alert of 5% over 4 h, after a fall of 10%', () => {
+  it.each([
+    ['a higher threshold', { operator: 'below', threshold: '50' }],
+    ['another operator', { operator: 'above', threshold: '1' }],
+    ['a shorter window', { operator: 'below', windowHours: 1 }],
+  ])('fires beside an alert with %s that is not due', async (_description, otherAlert) => {
+    await insertPastPrice({ hours: 4 });
+    await createMoveAlert(otherAlert);
+    await createMoveAlert({ operator: 'below' });
+
+    await fixture.emitPrices('2700');
+
+    expect(await fixture.listDirections()).toEqual(['down']);
+  });
+});

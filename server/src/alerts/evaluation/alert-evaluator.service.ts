@@ -70,22 +70,18 @@ export class AlertEvaluatorService {
       case 'breaking_news':
         return this.fireNewsAlerts(batch);
       default:
-        return this.fireReadingAlerts(
-          type,
-          await this.listSeries(type, coinIds, transaction),
-          batch,
-        );
+        return this.fireReadingAlerts(type, await this.listSeries(type, coinIds, batch), batch);
     }
   }
 
   private async listSeries(
     type: ReadingType,
     coinIds: string[] | undefined,
-    transaction: Database,
+    { now, transaction }: Batch,
   ): Promise<Series[]> {
     const ids = coinIds ?? (await this.readingAlerts.listCoinIds(transaction));
     if (type === 'pct_move') {
-      return this.readingAlerts.listArmedWindows(ids, transaction);
+      return this.readingAlerts.listDueWindows(ids, now, transaction);
     }
     return ids.map((coinId) => ({ coinId, windowHours: null }));
   }

@@ -3,6 +3,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import { coins } from '../../coins/coins.tables.js';
 import type { Database } from '../../database/database.js';
 import type { Reading, ReadingType, Series } from '../readings/reading.js';
+import { selectPercentMoves } from '../readings/readings.repository.js';
 import {
   type DueAlert,
   FIRING_BATCH_SIZE,
@@ -11,6 +12,8 @@ import {
 } from './armed-alerts.query.js';
 
 export type DueReadingAlert = DueAlert & { type: ReadingType; threshold: string; value: string };
+
+const NARROW_PROBE_HOURS = 4;
 
 const LEVEL_RANGES = [
   sql`operator = 'above' AND was_above IS NULL AND threshold < reading.value`,
@@ -33,22 +36,31 @@ export class ReadingAlertsRepository {
     return rows.map(({ id }) => id);
   }
 
-  /** Returns the windows that armed `pct_move` alerts use, with one index probe per window. */
-  async listArmedWindows(coinIds: string[], transaction: Database): Promise<Series[]> {
+  /**
+   * Returns the windows whose move has passed the lowest threshold of their armed `pct_move` alerts.
+   * It probes the index once per window and operator, and most windows never leave the database.
+   */
+  async listDueWindows(coinIds: string[], now: Date, transaction: Database): Promise<Series[]> {
     const { rows } = await transaction.execute<Series>(sql`
-      WITH RECURSIVE series("coinId", "windowHours") AS (
-        SELECT unnest(${sql.param(coinIds)}::text[]), 0
+      WITH RECURSIVE lowest(coin_id, window_hours, operator, threshold) AS (
+        SELECT unnest(${sql.param(coinIds)}::text[]), 0, 'above'::alert_operator, NULL::numeric
         UNION ALL
-        SELECT series."coinId", next.window_hours
-        FROM series CROSS JOIN LATERAL (
-          SELECT window_hours FROM alerts
-          WHERE ${IS_ARMED} AND type = 'pct_move'
-            AND coin_id = series."coinId" AND window_hours > series."windowHours"
-          ORDER BY window_hours
+        SELECT next.* FROM lowest CROSS JOIN LATERAL (
+          -- A probe reads every match on its index page, so a narrow range is tried first.
+          ${selectNextLowest(sql`window_hours <= lowest.window_hours + ${NARROW_PROBE_HOURS}`)}
+          UNION ALL ${selectNextLowest(sql`true`)}
           LIMIT 1
         ) AS next
+      ), series AS (
+        SELECT coin_id AS "coinId", window_hours AS "windowHours",
+          min(threshold) FILTER (WHERE operator <> 'below') AS min_rise,
+          min(threshold) FILTER (WHERE operator <> 'above') AS min_fall
+        FROM lowest
+        WHERE window_hours > 0
+        GROUP BY coin_id, window_hours
       )
-      SELECT * FROM series WHERE "windowHours" > 0
+      SELECT "coinId", "windowHours" FROM ${selectPercentMoves(sql`series`, now)} AS moves
+      WHERE value > min_rise OR -value > min_fall
     `);
     return rows;
   }
@@ -101,6 +113,17 @@ export class ReadingAlertsRepository {
       WHERE evaluated_readings.value <> excluded.value
     `);
   }
+}
+
+/** Builds a subquery for the lowest threshold of the window and operator that follow `lowest`. */
+function selectNextLowest(range: SQL): SQL {
+  return sql`(
+    SELECT coin_id, window_hours, operator, threshold FROM alerts
+    WHERE ${IS_ARMED} AND type = 'pct_move' AND coin_id = lowest.coin_id AND ${range}
+      AND (window_hours, operator) > (lowest.window_hours, lowest.operator)
+    ORDER BY window_hours, operator, was_above, threshold
+    LIMIT 1
+  )`;
 }
 
 function toReadingTable(readings: Reading[]): SQL {

@@ -32,23 +32,11 @@ export class ReadingsRepository {
   }
 
   async listPercentMoves(series: Series[], now: Date, database: Database): Promise<Reading[]> {
-    const windowStart = sql`${now}::timestamptz - make_interval(hours => "windowHours")`;
+    const seriesTable = sql`json_to_recordset(${JSON.stringify(series)})
+      AS series("coinId" text, "windowHours" integer)`;
     const { rows } = await database.execute<Reading>(sql`
-      WITH moves AS MATERIALIZED (
-        SELECT series.*, coins.updated_at, coins.price_usd,
-          CASE WHEN "windowHours" <= ${DENSE_HISTORY_HOURS}
-            THEN ${selectPriceAt(sql`coins.id`, windowStart, DENSE_HISTORY_TOLERANCE_MINUTES)}
-            ELSE ${selectPriceAt(sql`coins.id`, windowStart, HOURLY_HISTORY_TOLERANCE_MINUTES)}
-          END AS start_price
-        FROM json_to_recordset(${JSON.stringify(series)})
-          AS series("coinId" text, "windowHours" integer)
-        JOIN coins ON coins.id = series."coinId"
-        WHERE ${hasCurrentPrice(now)}
-      )
-      SELECT "coinId", "windowHours", updated_at AS "observedAt",
-        trim_scale(round((price_usd / start_price - 1) * 100, 8)) AS value
-      FROM moves
-      WHERE start_price > 0
+      SELECT "coinId", "windowHours", "observedAt", value
+      FROM ${selectPercentMoves(seriesTable, now)} AS moves
     `);
     return rows;
   }
@@ -69,6 +57,26 @@ export class ReadingsRepository {
     `);
     return rows;
   }
+}
+
+/** Builds a subquery that adds `observedAt` and `value` to the rows of a table named `series`. */
+export function selectPercentMoves(seriesTable: SQL, now: Date): SQL {
+  const windowStart = sql`${now}::timestamptz - make_interval(hours => "windowHours")`;
+  return sql`(
+    WITH prices AS MATERIALIZED (
+      SELECT series.*, coins.updated_at AS "observedAt", coins.price_usd,
+        CASE WHEN "windowHours" <= ${DENSE_HISTORY_HOURS}
+          THEN ${selectPriceAt(sql`coins.id`, windowStart, DENSE_HISTORY_TOLERANCE_MINUTES)}
+          ELSE ${selectPriceAt(sql`coins.id`, windowStart, HOURLY_HISTORY_TOLERANCE_MINUTES)}
+        END AS start_price
+      FROM ${seriesTable}
+      JOIN coins ON coins.id = series."coinId"
+      WHERE ${hasCurrentPrice(now)}
+    )
+    SELECT *, trim_scale(round((price_usd / start_price - 1) * 100, 8)) AS value
+    FROM prices
+    WHERE start_price > 0
+  )`;
 }
 
 function hasCurrentPrice(now: Date): SQL {
