@@ -1,5 +1,6 @@
-import { Injectable } from '@nestjs/common';
+import { type BeforeApplicationShutdown, Injectable } from '@nestjs/common';
 import { EventEmitter2 } from '@nestjs/event-emitter';
+import PQueue from 'p-queue';
 import { lockCoins } from '../coins/lock-coins.js';
 import { BroadcastService } from '../database/broadcast.service.js';
 import { type Database, InjectDatabase } from '../database/database.js';
@@ -8,7 +9,10 @@ import { PRICES_UPDATED, type PricesUpdatedEvent } from './prices.events.js';
 import { PricesRepository } from './prices.repository.js';
 
 @Injectable()
-export class PricesService {
+export class PricesService implements BeforeApplicationShutdown {
+  private readonly eventQueue = new PQueue({ concurrency: 1 });
+  private readonly pendingCoinIds = new Set<string>();
+
   constructor(
     @InjectDatabase() private readonly database: Database,
     private readonly repository: PricesRepository,
@@ -16,7 +20,15 @@ export class PricesService {
     private readonly events: EventEmitter2,
   ) {}
 
-  /** Commits a batch with at most one quote per coin, then waits for the event's listeners. */
+  beforeApplicationShutdown(): Promise<void> {
+    return this.waitForListeners();
+  }
+
+  waitForListeners(): Promise<void> {
+    return this.eventQueue.onIdle();
+  }
+
+  /** Commits a batch with at most one quote per coin. Slow listeners do not delay the next batch. */
   async applyQuotes(quotes: PriceQuote[], source: QuoteSource): Promise<void> {
     const coinIds = await this.database.transaction(async (transaction) => {
       await lockCoins(transaction);
@@ -27,9 +39,24 @@ export class PricesService {
     }
   }
 
-  /** Tells every process about the stored prices of `coinIds`, and waits for this one's listeners. */
+  /** Tells every process about the stored prices of `coinIds`. It does not wait for listeners. */
   async announcePrices(coinIds: string[]): Promise<void> {
     await this.broadcast.publish('prices');
+    this.scheduleEvent(coinIds);
+  }
+
+  /** The coins that change while an event's listeners run are merged into one next event. */
+  private scheduleEvent(coinIds: string[]): void {
+    coinIds.forEach((coinId) => this.pendingCoinIds.add(coinId));
+    if (this.eventQueue.size === 0) {
+      void this.eventQueue.add(() => this.emitPendingEvent());
+    }
+  }
+
+  /** Does not reject, because `@OnEvent` catches and logs a listener's error. */
+  private async emitPendingEvent(): Promise<void> {
+    const coinIds = [...this.pendingCoinIds];
+    this.pendingCoinIds.clear();
     await this.events.emitAsync(PRICES_UPDATED, { coinIds } satisfies PricesUpdatedEvent);
   }
 }

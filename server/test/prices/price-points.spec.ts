@@ -1,6 +1,8 @@
+import { EventEmitter, once } from 'node:events';
 import { EventEmitter2 } from '@nestjs/event-emitter';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { PRICES_UPDATED } from '../../src/prices/prices.events.js';
+import { PricesService } from '../../src/prices/prices.service.js';
 import { pricePoints } from '../../src/prices/prices.tables.js';
 import { BITCOIN, ETHEREUM, insertCoins } from '../support/coins.js';
 import { advanceClock } from '../support/market.js';
@@ -54,7 +56,22 @@ describe('a new price', () => {
 
     await applyQuote(app, { priceUsd: '61000' });
 
-    expect(listener).toHaveBeenCalledWith({ coinIds: ['bitcoin'] });
+    await expect.poll(() => listener.mock.calls).toEqual([[{ coinIds: ['bitcoin'] }]]);
+  });
+
+  it('shares one event with the other quotes that arrive while a listener runs', async () => {
+    const gate = new EventEmitter();
+    const listener = vi.fn().mockReturnValueOnce(once(gate, 'open'));
+    app.get(EventEmitter2).on(PRICES_UPDATED, listener);
+    for (const priceUsd of ['61000', '62000', '63000']) {
+      advanceClock(1);
+      await applyQuote(app, { priceUsd });
+    }
+
+    gate.emit('open');
+    await app.get(PricesService).waitForListeners();
+
+    expect(listener).toHaveBeenCalledTimes(2);
   });
 });
 

@@ -13,6 +13,7 @@ import { DATABASE, type Database } from '../../src/database/database.js';
 import type { ImpactPredictor } from '../../src/impact/impact-predictor.js';
 import { TrainedImpactPredictor } from '../../src/impact/trained-impact-predictor.js';
 import { JobRegistry } from '../../src/jobs/job-registry.js';
+import { PricesService } from '../../src/prices/prices.service.js';
 import { createTestDatabase, deleteAllRows, type TestDatabase } from './test-database.js';
 
 interface TestAppOptions {
@@ -92,6 +93,7 @@ export function setUpTestApp(options: TestAppOptions = {}) {
   const app = new TestApp();
   beforeAll(() => app.start(options));
   afterEach(async () => {
+    await app.get(PricesService).waitForListeners();
     vi.useRealTimers();
     await deleteAllRows(app.database);
   });
