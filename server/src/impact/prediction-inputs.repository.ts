@@ -26,6 +26,7 @@ export class PredictionInputsRepository {
 
   /** Lists the newest candidates that never failed or whose retry is due at `now`. */
   listCandidates(now: Date, limit: number): Promise<PredictionCandidate[]> {
+    const publishedAfter = subMilliseconds(now, MAX_STORY_AGE_MS);
     // A later report may be a reaction to the price move, so counting it would be look-ahead.
     const sourceCount = this.database.$count(
       storySources,
@@ -49,7 +50,8 @@ export class PredictionInputsRepository {
       .leftJoin(impactFailures, matchStoryCoin(impactFailures))
       .where(
         and(
-          gt(stories.publishedAt, subMilliseconds(now, MAX_STORY_AGE_MS)),
+          gt(stories.publishedAt, publishedAfter),
+          gt(storyCoins.publishedAt, publishedAfter),
           isNull(impactPredictions.storyId),
           or(isNull(impactFailures.retryAt), lte(impactFailures.retryAt, now)),
         ),

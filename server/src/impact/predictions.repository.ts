@@ -43,7 +43,10 @@ export class PredictionsRepository {
     return this.database
       .select({ storyId: stories.id, magnitude })
       .from(stories)
-      .leftJoin(storyCoins, eq(storyCoins.storyId, stories.id))
+      .leftJoin(
+        storyCoins,
+        and(eq(storyCoins.storyId, stories.id), gt(storyCoins.publishedAt, publishedAfter)),
+      )
       .leftJoin(impactPredictions, matchStoryCoin(impactPredictions))
       .where(gt(stories.publishedAt, publishedAfter))
       .groupBy(stories.id)

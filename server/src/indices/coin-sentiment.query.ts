@@ -29,7 +29,13 @@ export function selectCoinSentiment(database: Database, time: Date): CoinSentime
     })
     .from(storyCoins)
     .innerJoin(stories, eq(stories.id, storyCoins.storyId))
-    .where(and(gt(stories.publishedAt, windowStart), lte(stories.publishedAt, time)))
+    .where(
+      and(
+        gt(storyCoins.publishedAt, windowStart),
+        gt(stories.publishedAt, windowStart),
+        lte(stories.publishedAt, time),
+      ),
+    )
     .groupBy(storyCoins.coinId)
     .as('coin_sentiment');
 }

@@ -76,12 +76,12 @@ export const storyCoins = pgTable(
     coinId: text()
       .notNull()
       .references(() => coins.id),
-    /** A copy of the story's time, so that one index serves the coin filter in feed order. */
+    /** A copy of the story's time, so that recent rows are read by one range scan. */
     publishedAt: timestamptz().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.storyId, table.coinId] }),
-    index().on(table.coinId, table.publishedAt, table.storyId),
+    index().on(table.publishedAt),
   ],
 );
 
