@@ -374,7 +374,7 @@ CREATE INDEX "stories_published_at_id_index" ON "stories" USING btree ("publishe
 CREATE INDEX "stories_filter_index" ON "stories" USING gin ("search_vector",(ARRAY["impact_magnitude"])) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "stories_announceable_at_index" ON "stories" USING btree ("announceable_at") WHERE "stories"."announceable_at" is not null;--> statement-breakpoint
 CREATE INDEX "stories_needs_tagging_index" ON "stories" USING btree ("id") WHERE "stories"."needs_tagging";--> statement-breakpoint
-CREATE INDEX "story_coins_coin_id_published_at_story_id_index" ON "story_coins" USING btree ("coin_id","published_at","story_id");--> statement-breakpoint
+CREATE INDEX "story_coins_published_at_index" ON "story_coins" USING btree ("published_at");--> statement-breakpoint
 CREATE INDEX "story_sources_guid_index" ON "story_sources" USING hash ("guid");--> statement-breakpoint
 CREATE INDEX "story_sources_canonical_url_index" ON "story_sources" USING hash ("canonical_url");--> statement-breakpoint
 CREATE INDEX "watch_items_coin_id_index" ON "watch_items" USING btree ("coin_id");--> statement-breakpoint
