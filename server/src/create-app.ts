@@ -4,6 +4,7 @@ import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { WsAdapter } from '@nestjs/platform-ws';
 import { handleParserError, handleRouterError } from './api/protocol-errors.js';
+import { disableCachingByDefault } from './api/cache-control.js';
 import { AppModule, type AppOptions } from './app.module.js';
 import { restrictToHealthRoutes } from './health/restrict-to-health-routes.js';
 import { JsonLogger } from './logging/json-logger.js';
@@ -28,6 +29,7 @@ export async function createApp(options: AppOptions): Promise<NestFastifyApplica
   );
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   app.useWebSocketAdapter(new WsAdapter(app));
+  adapter.getInstance().addHook('onRequest', disableCachingByDefault);
   if (PROCESS_ROLE === 'worker') {
     adapter.getInstance().addHook('onRequest', restrictToHealthRoutes);
   }

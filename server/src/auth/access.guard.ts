@@ -1,6 +1,5 @@
 import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import type { FastifyReply } from 'fastify';
 import { ApiError } from '../api/api-error.js';
 import {
   AccessLevel,
@@ -53,10 +52,6 @@ export class AccessGuard implements CanActivate {
     }
     if (accessLevel !== 'public' && principal === null) {
       throw new ApiError('sign_in_required', 'The Authorization header is missing');
-    }
-    if (accessLevel !== 'public') {
-      // The phone's HTTP cache would keep a copy that sign-out and deletion do not reach.
-      void context.switchToHttp().getResponse<FastifyReply>().header('cache-control', 'no-store');
     }
     request.principal = principal;
     return true;

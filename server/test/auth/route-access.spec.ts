@@ -98,3 +98,13 @@ describe('every private read', () => {
     expect(responses.filter(({ cacheControl }) => cacheControl !== 'no-store')).toEqual([]);
   });
 });
+
+describe('a public route with premium data', () => {
+  it.each(['/stories', '/whales'])('forbids HTTP caching of %s', async (path) => {
+    const user = await createUser(app, { isPremium: true });
+
+    const response = await app.request(user).get(path);
+
+    expect(response.headers['cache-control']).toBe('no-store');
+  });
+});
