@@ -5,15 +5,8 @@ const AD_LABEL = 'Advertisement';
 export class FeedPage {
   constructor(private readonly app: AppPage) {}
 
-  /** Returns the text of each rendered row from top to bottom, which is not their DOM order. */
   listRowTexts() {
-    return this.app.page
-      .getByTestId('feed-row')
-      .evaluateAll((rows) =>
-        rows
-          .sort((left, right) => left.getBoundingClientRect().y - right.getBoundingClientRect().y)
-          .map((row) => row.textContent ?? ''),
-      );
+    return this.app.page.getByTestId('feed-row').allTextContents();
   }
 
   async listStoriesNotMatching(pattern: RegExp) {

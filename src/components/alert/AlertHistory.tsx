@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { PagedListFooter } from '@/components/ui/PagedListFooter';
-import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { useAlertEvents } from '@/hooks/alert/useAlertEvents';
@@ -29,15 +28,14 @@ export function AlertHistory({ onCreateAlert }: { onCreateAlert: () => void }): 
   return (
     <QueryContent query={events} skeleton={<RowsSkeleton />}>
       {(items) => (
-        <FlashList
+        <List
           data={items}
           keyExtractor={(event) => event.id}
           renderItem={({ item }) => <AlertEventRow event={item} />}
           ItemSeparatorComponent={Divider}
           ListFooterComponent={<PagedListFooter query={events} />}
           onEndReached={() => loadNextPage(events)}
-          refreshControl={<PullToRefresh onRefresh={events.refetch} />}
-          maintainVisibleContentPosition={{ disabled: true }}
+          onRefresh={events.refetch}
         />
       )}
     </QueryContent>

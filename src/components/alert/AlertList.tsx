@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -7,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
-import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
@@ -45,13 +44,12 @@ export function AlertList({ onCreateAlert }: { onCreateAlert: () => void }): Rea
   return (
     <QueryContent query={alerts} skeleton={skeleton}>
       {({ items, activeLimit }) => (
-        <FlashList
+        <List
           data={items}
           keyExtractor={(alert) => alert.id}
           renderItem={({ item }) => <AlertCard alert={item} />}
           ListHeaderComponent={<AlertListHeader alerts={items} activeLimit={activeLimit} />}
-          refreshControl={<PullToRefresh onRefresh={alerts.refetch} />}
-          maintainVisibleContentPosition={{ disabled: true }}
+          onRefresh={alerts.refetch}
           contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs }}
         />
       )}

@@ -2,6 +2,8 @@ import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
+import { Divider } from '@/components/ui/Divider';
+import { List } from '@/components/ui/List';
 import { searchCoins } from '@/domain/coin-search';
 import { type CoinSort, sortCoins } from '@/domain/coin-sort';
 import { useFrozenWhileTouched } from '@/hooks/app/useFrozenWhileTouched';
@@ -10,7 +12,6 @@ import { useAreAllPricesDelayed } from '@/hooks/market/useLiveCoin';
 import type { Coin } from '@/services/api/schema';
 import { CoinRow } from './CoinRow';
 import { DataAttribution } from './DataAttribution';
-import { PriceList } from './PriceList';
 import { PriceListHeader } from './PriceListHeader';
 
 interface CoinRowsProps {
@@ -47,7 +48,8 @@ export function CoinRows({
       {isDelayed && (
         <PriceListHeader isDelayed title={t('coins.count', { count: shownCoins.length })} />
       )}
-      <PriceList
+      <List
+        ItemSeparatorComponent={Divider}
         ref={listRef}
         data={shownCoins}
         keyExtractor={(coin) => coin.id}
@@ -62,8 +64,6 @@ export function CoinRows({
         ListEmptyComponent={emptyState}
         ListFooterComponent={shownCoins.length > 0 ? DataAttribution : null}
         onRefresh={onRefresh}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         {...touchHandlers}
       />
     </>

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { List } from '@/components/ui/List';
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
 import { getWatchKey, isStarItem } from '@/domain/watchlist';
@@ -11,7 +12,6 @@ import { useAreAllPricesDelayed } from '@/hooks/market/useLiveCoin';
 import { useRemoveWatchItem } from '@/hooks/market/useRemoveWatchItem';
 import type { WatchItemInput } from '@/services/api/schema';
 import { DataAttribution } from './DataAttribution';
-import { PriceList } from './PriceList';
 import { PriceListHeader } from './PriceListHeader';
 import { WatchRow } from './WatchRow';
 
@@ -33,7 +33,8 @@ export function WatchRows({ items, onRefresh }: WatchRowsProps): ReactNode {
   return (
     <>
       <PriceListHeader title={t(titleKey, { count: items.length })} isDelayed={isDelayed} />
-      <PriceList
+      <List
+        ItemSeparatorComponent={Divider}
         ref={listRef}
         data={items}
         keyExtractor={getWatchKey}

@@ -41,9 +41,8 @@ export const StoryRow = memo(function StoryRow({ story, timeLabel }: StoryRowPro
         {story.title}
       </Text>
       <Row wraps style={styles.tags}>
-        {story.coins.slice(0, MAX_COIN_TAG_COUNT).map((storyCoin, index) => (
-          // An index key lets a recycled row reuse its tags.
-          <CoinMoveTag key={index} storyCoin={storyCoin} />
+        {story.coins.slice(0, MAX_COIN_TAG_COUNT).map((storyCoin) => (
+          <CoinMoveTag key={storyCoin.coinId} storyCoin={storyCoin} />
         ))}
         {hiddenCoinCount > 0 && <Badge label={t('moreCoins', { count: hiddenCoinCount })} />}
         <Row wraps justify="flex-end" style={[styles.tags, styles.badges]}>

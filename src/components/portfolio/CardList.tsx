@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Divider } from '@/components/ui/Divider';
-import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { List } from '@/components/ui/List';
 import { spacing } from '@/styles/tokens';
 
 const CONTENT_STYLE = { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl };
@@ -25,7 +24,7 @@ export function CardList<Item>({
   onRefresh,
 }: CardListProps<Item>): ReactNode {
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
@@ -35,8 +34,7 @@ export function CardList<Item>({
         </View>
       )}
       ListHeaderComponent={header}
-      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-      maintainVisibleContentPosition={{ disabled: true }}
+      onRefresh={onRefresh}
       contentContainerStyle={CONTENT_STYLE}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Portal } from 'react-native-paper';
 import { StyleSheet } from 'react-native-unistyles';
+import { radii, spacing } from '@/styles/tokens';
 import { ButtonPair } from './ButtonPair';
 import { Card } from './Card';
 import { Text } from './Text';
@@ -32,7 +33,12 @@ export function ConfirmDialog({
   }
   return (
     <Portal>
-      <Modal visible onDismiss={onCancel} overlayAccessibilityLabel={t('close')}>
+      <Modal
+        visible
+        onDismiss={onCancel}
+        overlayAccessibilityLabel={t('close')}
+        contentContainerStyle={{ margin: spacing.xl, borderRadius: radii.sheet }}
+      >
         <Card role="alertdialog" aria-label={title} style={styles.dialog}>
           <Text role="heading" size="lg" font="semibold">
             {title}
@@ -50,7 +56,6 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create((theme) => ({
   dialog: {
-    margin: theme.spacing.xl,
     borderRadius: theme.radii.sheet,
     borderColor: theme.colors.borderStrong,
     backgroundColor: theme.colors.surface,

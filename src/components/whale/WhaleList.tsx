@@ -1,12 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type FlatList, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Divider } from '@/components/ui/Divider';
+import { List } from '@/components/ui/List';
 import { NewItemsPill } from '@/components/ui/NewItemsPill';
 import { PagedListFooter } from '@/components/ui/PagedListFooter';
-import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { buildWhaleFeedItems, type WhaleFeedItem, type WhaleFilter } from '@/domain/whale-feed';
@@ -37,7 +36,7 @@ export function WhaleList({
   onTransferPress,
 }: WhaleListProps): ReactNode {
   const { t } = useTranslation('whales');
-  const listRef = useRef<FlashListRef<WhaleFeedItem>>(null);
+  const listRef = useRef<FlatList<WhaleFeedItem>>(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const [isTouched, setIsTouched] = useState(false);
   const items = useMemo(() => buildWhaleFeedItems(transfers.data ?? []), [transfers.data]);
@@ -48,7 +47,7 @@ export function WhaleList({
   });
 
   const scrollToTop = (): void => {
-    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
     setIsScrolled(false);
   };
 
@@ -59,12 +58,11 @@ export function WhaleList({
       onTouchCancel={() => setIsTouched(false)}
       style={styles.list}
     >
-      <FlashList
+      <List
         ref={listRef}
         testID="whale-list"
         data={items}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
         renderItem={({ item, index }) => (
           <View style={styles.item}>
             {item.type === 'heading' ? (
@@ -88,8 +86,7 @@ export function WhaleList({
         onScroll={(event) =>
           setIsScrolled(event.nativeEvent.contentOffset.y > MAX_TOP_OFFSET_POINTS)
         }
-        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-        maintainVisibleContentPosition={{ disabled: true }}
+        onRefresh={onRefresh}
       />
       {isScrolled && arrivalCount > 0 && (
         <NewItemsPill label={t('arrivals', { count: arrivalCount })} onPress={scrollToTop} />

@@ -33,9 +33,7 @@ export function useAlertToggle(alert: Alert): AlertToggle {
     });
   };
 
-  // A recycled list row can hold the pending request of another alert.
-  const isChanging = isPending && variables.id === alert.id;
-  return { state: isChanging ? variables.state : alert.state, setIsActive };
+  return { state: isPending ? variables.state : alert.state, setIsActive };
 }
 
 function showFailure(error: unknown): void {

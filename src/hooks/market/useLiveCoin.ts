@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { isPriceDelayed, mergePriceTick } from '@/domain/price';
@@ -10,7 +11,15 @@ import { useLivePriceStore } from '@/stores/live-price-store';
 /** Returns `coins` at their live prices. Only their ticks re-render the caller. Memoize `coins`. */
 export function useLiveCoins(coins: Coin[]): Coin[] {
   const { stream } = useRuntime();
-  useEffect(() => stream.subscribeToCoins(coins.map((coin) => coin.id)), [stream, coins]);
+  const isFocused = useIsFocused();
+
+  // Screens stay mounted behind the focused one, where ticks would only cost battery.
+  useEffect(() => {
+    if (isFocused) {
+      return stream.subscribeToCoins(coins.map((coin) => coin.id));
+    }
+  }, [stream, coins, isFocused]);
+
   const ticks = useLivePriceStore(
     useShallow((ticksById) => coins.map((coin) => ticksById[coin.id])),
   );

@@ -19,7 +19,7 @@ export function useTickDirection({ id, price }: ObservedPrice): Direction {
   const [observed, setObserved] = useState<Observation>({ id, price, direction: 'flat' });
 
   if (observed.id !== id || observed.price !== price) {
-    // A recycled list row receives another coin, which is not a price change.
+    // Choosing another coin in a form is not a price change.
     const previousPrice = observed.id === id ? observed.price : null;
     const change = previousPrice === null || price === null ? 0 : Big(price).minus(previousPrice);
     setObserved({ id, price, direction: getDirection(change) });

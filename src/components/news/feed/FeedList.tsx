@@ -1,13 +1,17 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+import {
+  type FlatList,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  View,
+} from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Divider } from '@/components/ui/Divider';
+import { List } from '@/components/ui/List';
 import { NewItemsPill } from '@/components/ui/NewItemsPill';
 import { PagedListFooter } from '@/components/ui/PagedListFooter';
-import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { buildFeedItems, countNewStories, type FeedItem } from '@/domain/feed';
 import type { StoryFilterParams } from '@/domain/news-filter';
 import { useIsPremium } from '@/hooks/account/useSession';
@@ -26,7 +30,7 @@ interface FeedListProps {
 /** At its top the list follows `latestSnapshot`. While scrolled it keeps its rows where they are. */
 export function FeedList({ params, latestSnapshot, onRefresh }: FeedListProps): ReactNode {
   const { t } = useTranslation('news');
-  const listRef = useRef<FlashListRef<FeedItem>>(null);
+  const listRef = useRef<FlatList<FeedItem>>(null);
   const hasAds = !useIsPremium();
   const [pinnedSnapshot, setPinnedSnapshot] = useState<FirstPageSnapshot | null>(null);
   const shownSnapshot = pinnedSnapshot ?? latestSnapshot;
@@ -43,28 +47,24 @@ export function FeedList({ params, latestSnapshot, onRefresh }: FeedListProps): 
   };
 
   const showNewStories = (): void => {
-    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
     setPinnedSnapshot(null);
   };
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <List
         ref={listRef}
         testID="feed-list"
         data={items}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
         renderItem={({ item }) => <FeedRow item={item} />}
         ItemSeparatorComponent={Divider}
         ListFooterComponent={<PagedListFooter query={pages} />}
-        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        onRefresh={onRefresh}
         onScroll={handleScroll}
         onEndReached={() => loadNextPage(pages)}
         onEndReachedThreshold={1.5}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
       />
       {newStoryCount > 0 && (
         <NewItemsPill
