@@ -52,6 +52,7 @@ const testServers: PlaywrightTestConfig['webServer'] = [
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './e2e/support/wait-for-sample-data.ts',
   // The flows share one market, whose prices they pin.
   workers: 1,
   timeout: 60_000,

@@ -9,6 +9,7 @@ export interface DevSettings {
   purchaseOutcome: PurchaseOutcome;
   pushPermission: PushPermission;
   pushToken: string;
+  lastPushSequence: number;
 }
 
 export const useDevSettings = createPersistedStore<DevSettings>(
@@ -17,6 +18,7 @@ export const useDevSettings = createPersistedStore<DevSettings>(
     purchaseOutcome: 'purchased',
     pushPermission: 'undetermined',
     pushToken: `device-${Math.random().toString(36).slice(2)}`,
+    lastPushSequence: 0,
   },
   { name: 'dev-settings', version: 1 },
 );

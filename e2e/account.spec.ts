@@ -1,42 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { AccountPage } from './pages/account.page';
 import { AppPage } from './pages/app.page';
 import { expect, test } from './support/fixtures';
-import type { TestAccount } from './support/test-account';
 
 const LIGHT_THEME_TEXT_COLOR = 'rgb(15, 23, 42)';
-
-/** Returns the id of the user. */
-async function fillAccount(account: TestAccount) {
-  const { user } = await account.createSession();
-  // The server accepts a coin only after its first catalog sync.
-  await expect(() =>
-    account.callApi('POST', '/watch', { coinId: 'bitcoin', quoteCurrency: 'USD' }),
-  ).toPass();
-  await account.callApi('POST', '/holdings', {
-    id: randomUUID(),
-    coinId: 'bitcoin',
-    quantity: '0.5',
-    avgBuyPrice: '40000',
-    buyCurrency: 'USD',
-    buyDate: '2024-01-15',
-  });
-  await account.callApi('POST', '/alerts', {
-    type: 'price_level',
-    coinId: 'bitcoin',
-    operator: 'above',
-    threshold: '10000000',
-    repeat: 'once',
-  });
-  return user.id;
-}
 
 test('acceptance 11: an account is empty after deletion and a new sign-in', async ({
   app,
   account,
 }) => {
   const accountPage = new AccountPage(app);
-  await fillAccount(account);
+  await account.addSampleData();
   await app.launch({ as: 'free', path: 'account' });
 
   await accountPage.deleteAccount();
@@ -53,7 +26,8 @@ test('acceptance 11: a second device forgets a deleted account at its next call'
   account,
   browser,
 }) => {
-  const userId = await fillAccount(account);
+  await account.addSampleData();
+  const userId = account.session!.user.id;
   const secondApp = new AppPage(await browser.newPage(), account);
   const secondAccountPage = new AccountPage(secondApp);
   await secondApp.launch({ as: 'free', path: 'markets' });

@@ -4,17 +4,16 @@ import type { FakePush } from './fake-push';
 
 const POLL_INTERVAL_MS = 1000;
 
-/** Emits each push that the fake gateway receives for this device from now on. */
+/** Emits, once, each push that the fake gateway receives for this device. */
 export function relayGatewayPushes(controls: Controls, push: FakePush): void {
-  let lastSequence: number | undefined;
-
   const relayNewPushes = async (): Promise<void> => {
-    const { pushToken, pushPermission } = useDevSettings.getState();
-    const { items } = await controls.listPushes(pushToken, lastSequence);
-    const isFirstPoll = lastSequence === undefined;
-    lastSequence = items.at(-1)?.sequence ?? lastSequence ?? 0;
-    if (!isFirstPoll && pushPermission !== 'denied') {
-      items.forEach((message) => push.emitMessage(message));
+    const { pushToken, pushPermission, lastPushSequence } = useDevSettings.getState();
+    const { items } = await controls.listPushes(pushToken, lastPushSequence);
+    for (const message of items) {
+      useDevSettings.setState({ lastPushSequence: message.sequence });
+      if (pushPermission !== 'denied') {
+        push.emitMessage(message);
+      }
     }
   };
 

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import type { Theme } from '@/services/api/schema';
 import type { DevSettings } from '../../dev/dev-settings';
 import type { TestAccount } from '../support/test-account';
 
 interface LaunchOptions {
   as?: 'guest' | 'free' | 'premium';
   path?: string;
+  theme?: Theme;
   settings?: Partial<DevSettings>;
 }
 
@@ -19,11 +21,15 @@ export class AppPage {
   ) {}
 
   /** Opens a fresh install, already signed in unless it is a guest's. */
-  async launch({ as = 'guest', path = '', settings }: LaunchOptions = {}) {
+  async launch({ as = 'guest', path = '', theme = 'dark', settings }: LaunchOptions = {}) {
     const devSettings = { testUser: this.account.name, pushToken: this.pushToken, ...settings };
-    const storage: Record<string, string> = { 'dev-settings': serializeStore(devSettings) };
+    const storage: Record<string, string> = {
+      'dev-settings': serializeStore(devSettings),
+      preferences: serializeStore({ theme }),
+    };
     if (as !== 'guest') {
-      const { token, user } = await this.account.createSession({ isPremium: as === 'premium' });
+      const { token } = await this.account.createSession({ isPremium: as === 'premium' });
+      const user = await this.account.callApi('PATCH', '/me', { theme });
       storage['token-session'] = token;
       storage.session = serializeStore({ user });
     }
@@ -37,6 +43,12 @@ export class AppPage {
 
   async openTab(name: 'Feed' | 'Markets' | 'Portfolio' | 'Alerts' | 'Intelligence') {
     await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Waits until the screen shows `text` and nothing on it is loading. */
+  async waitForContent(text: string | RegExp) {
+    await this.getText(text).first().waitFor();
+    await expect(this.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   }
 
   getButton(name: string | RegExp) {

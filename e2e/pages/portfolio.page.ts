@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import type { AppPage } from './app.page';
 
 export class PortfolioPage {
@@ -17,8 +18,11 @@ export class PortfolioPage {
   }
 
   async selectBuyCurrency(currency: string) {
-    await this.app.getButton(/^Currency: /).click();
-    await this.app.page.getByRole('menuitem', { name: currency }).click();
+    // Paper's menu closes again when it is opened within about 250 ms of being mounted.
+    await expect(async () => {
+      await this.app.getButton(/^Currency: /).click();
+      await this.app.page.getByRole('menuitem', { name: currency }).click({ timeout: 5000 });
+    }).toPass();
   }
 
   async saveHolding() {

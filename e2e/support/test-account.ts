@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { APIRequestContext } from '@playwright/test';
+import { type APIRequestContext, expect } from '@playwright/test';
 import type { SignInResult } from '@/services/api/schema';
 import type { Controls } from '../../dev/controls';
 import { API_URL } from './addresses';
@@ -26,6 +26,31 @@ export class TestAccount {
       session.user = await this.callApi('PUT', '/me/entitlement', purchase);
     }
     return session;
+  }
+
+  /** Adds a watched pair, a holding, and an alert that fires at once. */
+  async addSampleData() {
+    const coinId = 'ethereum';
+    await this.createSession();
+    await this.callApi('POST', '/alerts', {
+      type: 'price_level',
+      coinId,
+      operator: 'above',
+      threshold: '1000',
+      repeat: 'once',
+    });
+    await this.callApi('POST', '/watch', { coinId, quoteCurrency: 'BTC' });
+    await this.callApi('POST', '/holdings', {
+      id: randomUUID(),
+      coinId,
+      quantity: '4',
+      avgBuyPrice: '2400',
+      buyCurrency: 'USD',
+      buyDate: '2024-01-15',
+    });
+    await expect
+      .poll(() => this.callApi('GET', '/me/data-summary'))
+      .toMatchObject({ alertEventCount: 1 });
   }
 
   async callApi(method: string, path: string, data?: object) {

@@ -44,7 +44,9 @@ export function TabNavigator(): ReactNode {
         tabBarIcon: ({ focused }) => (
           <Icon icon={TAB_ICONS[route.name]} size={22} color={focused ? 'accent' : 'textMuted'} />
         ),
-        tabBarLabel: ({ focused }) => <TabLabel label={t(`tabs.${route.name}`)} isFocused={focused} />,
+        tabBarLabel: ({ focused }) => (
+          <TabLabel label={t(`tabs.${route.name}`)} isFocused={focused} />
+        ),
       })}
     >
       <Tab.Screen name="Feed" component={FeedScreen} />
@@ -59,7 +61,15 @@ export function TabNavigator(): ReactNode {
 function TabLabel({ label, isFocused }: { label: string; isFocused: boolean }): ReactNode {
   return (
     <View style={styles.labelFrame}>
-      <Text size="xs" font="medium" color={isFocused ? 'accent' : 'textMuted'} align="center" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.label}>
+      <Text
+        size="xs"
+        font="medium"
+        color={isFocused ? 'accent' : 'textMuted'}
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
