@@ -1,7 +1,14 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 
 /** From 2 seconds to about 110 days. */
 const NOISE_PERIODS_MS = Array.from({ length: 20 }, (_, index) => 2000 * 2.25 ** index);
+
+/** The first Monday after the Unix epoch. */
+const FIRST_MONDAY_MS = Date.parse('1970-01-05');
+const WEEKDAYS_MS = 5 * millisecondsInDay;
+const WEEKEND_MS = 2 * millisecondsInDay;
+/** The variance of a weekend hour, relative to that of a weekday hour. */
+const WEEKEND_ACTIVITY = 0.4;
 
 /** Turning points that roughly follow Bitcoin's past cycles. */
 const BITCOIN_KEYFRAMES = Object.entries({
@@ -37,19 +44,32 @@ function hashIntegers(seed: number, index: number): number {
   return (hash ^ (hash >>> 16)) / 2 ** 31;
 }
 
+/** Returns the time on a clock that runs slower on UTC weekends, when markets are calmer. */
+function toTradingTimeMs(timeMs: number): number {
+  const weekCount = Math.floor((timeMs - FIRST_MONDAY_MS) / millisecondsInWeek);
+  const msSinceMonday = timeMs - FIRST_MONDAY_MS - weekCount * millisecondsInWeek;
+  const elapsedWeekendMs = weekCount * WEEKEND_MS + Math.max(msSinceMonday - WEEKDAYS_MS, 0);
+  return timeMs - (1 - WEEKEND_ACTIVITY) * elapsedWeekendMs;
+}
+
 /**
  * Sums value noise whose amplitude grows with the square root of its period, as a random walk's
- * does. The change over one day has a standard deviation of about 1.
+ * does. The change over one day has a standard deviation of about 1. Over times longer than
+ * `maxPeriodMs` the noise returns to its mean.
  */
-export function calculateNoise(seed: number, timeMs: number): number {
+export function calculateNoise(seed: number, timeMs: number, maxPeriodMs = Infinity): number {
+  const tradingTimeMs = toTradingTimeMs(timeMs);
   let sum = 0;
   for (const [octave, periodMs] of NOISE_PERIODS_MS.entries()) {
+    if (periodMs > maxPeriodMs) {
+      break;
+    }
     const octaveSeed = seed * NOISE_PERIODS_MS.length + octave;
-    const index = Math.floor(timeMs / periodMs);
+    const index = Math.floor(tradingTimeMs / periodMs);
     const value = interpolateLinearly(
       hashIntegers(octaveSeed, index),
       hashIntegers(octaveSeed, index + 1),
-      timeMs / periodMs - index,
+      tradingTimeMs / periodMs - index,
     );
     sum += value * Math.sqrt(periodMs / millisecondsInDay);
   }

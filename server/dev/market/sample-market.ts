@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { subHours } from 'date-fns/subHours';
 import { LRUCache } from 'lru-cache';
 import { calculateCycleTrend, calculateNoise } from './price-curves.js';
@@ -8,10 +8,15 @@ import { buildSampleCoins, type SampleCoin } from './sample-coins.js';
 const REFERENCE_TIME_MS = Date.parse('2027-01-08');
 const PRICE_SIGNIFICANT_DIGITS = 7;
 const MARKET_SEED = 0;
-const MARKET_DAILY_VOLATILITY = 0.019;
-const ALTCOIN_DAILY_VOLATILITY = 0.026;
+const MARKET_DAILY_VOLATILITY = 0.017;
+/** What an altcoin adds to the market's moves. */
+const OWN_DAILY_VOLATILITY = { major: 0.012, minor: 0.06, speculative: 0.13 };
+const MAX_MAJOR_RANK = 9;
+/** The sample stories mention these coins, so some of them get a high impact estimate. */
+const SPECULATIVE_SYMBOLS = ['DOGE', 'AVAX', 'XMR', 'FIL'];
+const MAX_OWN_TREND_MS = 5 * millisecondsInDay;
 const STABLECOIN_DEVIATION = 0.0003;
-const DAILY_RANGE_SPACING_MS = 5 * 60_000;
+const DAILY_RANGE_SPACING_MS = 5 * millisecondsInMinute;
 
 interface DailyStatistics {
   last: number;
@@ -83,7 +88,8 @@ export class SampleMarket {
 }
 
 /** Returns the logarithm of the price, up to a constant per coin. */
-function calculateLogPrice({ symbol, rank }: SampleCoin, timeMs: number): number {
+function calculateLogPrice(coin: SampleCoin, timeMs: number): number {
+  const { symbol, rank } = coin;
   // The exchange quotes in USDT, so a pinned USD price is exact only while USDT is exactly 1.
   if (symbol === 'USDT') {
     return 0;
@@ -96,5 +102,12 @@ function calculateLogPrice({ symbol, rank }: SampleCoin, timeMs: number): number
   if (symbol === 'BTC' || symbol === 'WBTC') {
     return marketLogPrice;
   }
-  return marketLogPrice + ALTCOIN_DAILY_VOLATILITY * calculateNoise(rank, timeMs);
+  return marketLogPrice + getOwnVolatility(coin) * calculateNoise(rank, timeMs, MAX_OWN_TREND_MS);
+}
+
+function getOwnVolatility({ symbol, rank }: SampleCoin): number {
+  if (SPECULATIVE_SYMBOLS.includes(symbol)) {
+    return OWN_DAILY_VOLATILITY.speculative;
+  }
+  return rank <= MAX_MAJOR_RANK ? OWN_DAILY_VOLATILITY.major : OWN_DAILY_VOLATILITY.minor;
 }
