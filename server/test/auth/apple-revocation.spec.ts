@@ -29,6 +29,10 @@ function deleteAccount(session: { token: string }) {
   return app.request(session).delete('/account');
 }
 
+function countLockedJobs() {
+  return app.database.$count(sql`graphile_worker.jobs`, sql`locked_at IS NOT NULL`);
+}
+
 /** Skips any backoff, as if `attemptCount` attempts had been made, and runs each queued job once. */
 async function runQueuedJobs(attemptCount: number | null = null) {
   await app.database.execute(sql`
@@ -43,6 +47,8 @@ async function runQueuedJobs(attemptCount: number | null = null) {
     logger: new Logger(() => () => {}),
     noHandleSignals: true,
   });
+  // runOnce resolves before the query that records a job's outcome has finished.
+  await expect.poll(countLockedJobs).toBe(0);
 }
 
 describe("Apple's refresh token", () => {
