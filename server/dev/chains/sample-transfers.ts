@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { EthereumAsset } from '../../src/whales/assets.js';
 import type { BlockSchedule } from './fake-node.js';
 import {
@@ -56,7 +57,7 @@ const ETHEREUM_TEMPLATES: (Template & { asset: EthereumAsset })[] = [
 ];
 
 export const BITCOIN_SCHEDULE: BlockSchedule<FakeBitcoinTransaction> = {
-  intervalMs: 10 * 60_000,
+  intervalMs: 10 * millisecondsInMinute,
   buildTransactions(height) {
     const template = BITCOIN_TEMPLATES[height % BITCOIN_TEMPLATES.length];
     return template ? [buildBitcoinTransfer(sampleTransfer(template, `BTC:${height}`))] : [];

@@ -9,7 +9,7 @@ export const BREAKING_PUBLISHER_COUNT = 3;
 const MAX_JITTER_SECONDS = 360;
 const FIGURE_RANGE_PATTERN = /\{(\d+)-(\d+)\}/g;
 
-export interface Headline {
+interface Headline {
   /** `{10-90}` stands for a seeded integer in that range. */
   title: string;
   summary: string;

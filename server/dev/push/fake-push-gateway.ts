@@ -47,7 +47,7 @@ const pushQuerySchema = z.object({ token: z.string(), after: z.coerce.number().i
 const failureSchema = z.object({ statusCode: z.int().min(400).max(599).nullable() });
 const rejectionSchema = z.object({ token: z.string(), error: z.string().optional() });
 
-export interface DeliveredPush {
+interface DeliveredPush {
   sequence: number;
   token: string;
   platform: string;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { ApiError } from '../api/api-error.js';
+import { createDeletedAccountError } from '../api/api-error.js';
 import { AppleTokensService } from '../auth/apple/apple-tokens.service.js';
 import type { Identity, UserRow } from '../auth/auth.tables.js';
 import { lockUser } from '../auth/lock-user.js';
@@ -58,7 +58,7 @@ export class UsersService {
   private async getUserRow(userId: string): Promise<UserRow> {
     const row = await this.repository.findUser(userId);
     if (row === undefined) {
-      throw new ApiError('session_unknown', 'The account no longer exists');
+      throw createDeletedAccountError();
     }
     return row;
   }

@@ -7,7 +7,7 @@ import {
   decimalSchema,
   idSchema,
 } from '../api/common.schemas.js';
-import { ASSET_DEFINITIONS } from '../whales/assets.js';
+import { ASSET_DEFINITIONS, MIN_WHALE_VALUE_USD } from '../whales/assets.js';
 import {
   alertDirectionEnum,
   alertOperatorEnum,
@@ -18,7 +18,6 @@ import {
 
 const MAX_THRESHOLD_DECIMAL_PLACES = 18;
 const MAX_WINDOW_HOURS = 168;
-const MIN_WHALE_THRESHOLD_USD = 500_000;
 const WHALE_COIN_IDS = new Set(Object.values(ASSET_DEFINITIONS).map(({ coinId }) => coinId));
 
 const operatorSchema = z.enum(alertOperatorEnum.enumValues).meta({ id: 'AlertOperator' });
@@ -72,8 +71,8 @@ export const alertInputSchema = z
         error: `must be one of ${[...WHALE_COIN_IDS].join(', ')}`,
       }),
       threshold: createThresholdSchema(
-        (usdValue) => usdValue.gte(MIN_WHALE_THRESHOLD_USD),
-        `at least ${MIN_WHALE_THRESHOLD_USD} USD`,
+        (usdValue) => usdValue.gte(MIN_WHALE_VALUE_USD),
+        `at least ${MIN_WHALE_VALUE_USD} USD`,
       ),
       repeat: repeatSchema,
     }),

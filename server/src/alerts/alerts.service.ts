@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { isFuture } from 'date-fns';
-import { ApiError } from '../api/api-error.js';
+import { createNotFoundError } from '../api/api-error.js';
 import { lockUser } from '../auth/lock-user.js';
 import { type Database, InjectDatabase } from '../database/database.js';
 import { buildActivation } from './alert-activation.js';
@@ -65,6 +65,8 @@ export class AlertsService {
         ...buildActivation(settings, current.currentValue),
         state,
         cooldownEndsAt: null,
+        // A firing on another input must not make this input's current reading count as used.
+        lastFiredAt: hasSameInput ? row.lastFiredAt : null,
         lastFiredValue: hasSameInput ? row.lastFiredValue : null,
       };
       return toAlert(await this.repository.updateAlert(id, changes, transaction), current);
@@ -103,7 +105,7 @@ export class AlertsService {
       const rows = await this.repository.listAlerts(userId, transaction);
       const row = rows.find((candidate) => candidate.id === id.toLowerCase());
       if (row === undefined) {
-        throw new ApiError('not_found', `No alert has the id ${id}`);
+        throw createNotFoundError('alert', id);
       }
       const otherRows = rows.filter((candidate) => candidate !== row);
       return operation({ row, otherRows, isPremium, transaction });

@@ -9,7 +9,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import { isDatabaseOutage, isMissingReference } from '../database/database-errors.js';
 import { getStackFrames } from '../logging/describe-error.js';
-import { ApiError } from './api-error.js';
+import { ApiError, createDeletedAccountError } from './api-error.js';
 
 /** Gives every failure, the framework's included, the one error format. */
 @Catch()
@@ -34,9 +34,8 @@ function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
-  // The account was deleted between authentication and the write.
   if (isMissingReference(error, 'users')) {
-    return new ApiError('session_unknown', 'The account no longer exists');
+    return createDeletedAccountError();
   }
   if (isMissingReference(error, 'coins')) {
     return new ApiError('unknown_coin', 'coinId: no coin has this id', { field: 'coinId' });

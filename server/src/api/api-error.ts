@@ -20,7 +20,7 @@ const STATUS_CODES = {
   impact_unavailable: 503,
 } as const;
 
-export type ErrorCode = keyof typeof STATUS_CODES;
+type ErrorCode = keyof typeof STATUS_CODES;
 
 export const errorBodySchema = z
   .object({
@@ -53,4 +53,13 @@ export class ApiError extends Error {
     const { statusCode, code, message } = this;
     return { statusCode, code, message, field: this.details.field };
   }
+}
+
+/** For a request whose account was deleted after its authentication. */
+export function createDeletedAccountError(): ApiError {
+  return new ApiError('session_unknown', 'The account no longer exists');
+}
+
+export function createNotFoundError(resourceName: string, id: string): ApiError {
+  return new ApiError('not_found', `No ${resourceName} has the id ${id}`);
 }

@@ -7,13 +7,18 @@ export const decimalSchema = z.string().meta({ format: 'decimal' });
 
 export const dateTimeSchema = z.iso.datetime();
 
-/** A time in a request, limited to years that PostgreSQL reads from an ISO string. */
-export const dateTimeInputSchema = z.iso
-  .datetime({ offset: true })
-  .transform((text) => new Date(text))
+/** Limits a time to the years that PostgreSQL reads from an ISO string. */
+export const storableTimeSchema = z
+  .date()
   .refine((time) => time.getUTCFullYear() >= 1970 && time.getUTCFullYear() <= 9999, {
     error: 'must be in the years 1970 to 9999',
   });
+
+/** A time in a request, with any UTC offset. */
+export const dateTimeInputSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text))
+  .pipe(storableTimeSchema);
 
 export const idSchema = z.uuid();
 

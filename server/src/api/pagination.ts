@@ -1,10 +1,11 @@
+import { type Column, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 const DEFAULT_PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 100;
 
 /** The position of a row in a list that is ordered by `(time, id)`, newest first. */
-export interface Cursor {
+interface Cursor {
   time: Date;
   id: string;
 }
@@ -35,6 +36,15 @@ export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+/** Builds the condition for the rows that follow `cursor`. The first page has none. */
+export function matchAfterCursor(
+  timeColumn: Column,
+  idColumn: Column,
+  cursor: Cursor | undefined,
+): SQL | undefined {
+  return cursor && sql`(${timeColumn}, ${idColumn}) < (${cursor.time}, ${cursor.id})`;
 }
 
 /** `rows` must be read with `limit + 1`: the extra row shows that another page exists. */

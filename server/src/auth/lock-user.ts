@@ -1,5 +1,5 @@
 import { inArray } from 'drizzle-orm';
-import { ApiError } from '../api/api-error.js';
+import { createDeletedAccountError } from '../api/api-error.js';
 import type { Database } from '../database/database.js';
 import { type UserRow, users } from './auth.tables.js';
 
@@ -10,7 +10,7 @@ import { type UserRow, users } from './auth.tables.js';
 export async function lockUser(transaction: Database, userId: string): Promise<UserRow> {
   const [user] = await lockUsers(transaction, [userId]);
   if (user === undefined) {
-    throw new ApiError('session_unknown', 'The account no longer exists');
+    throw createDeletedAccountError();
   }
   return user;
 }

@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { subDays } from 'date-fns/subDays';
 import { LRUCache } from 'lru-cache';
@@ -13,7 +13,7 @@ import { SessionsRepository } from './sessions.repository.js';
 const TOKEN_BYTES = 32;
 const MAX_IDLE_DAYS = 180;
 const MAX_CACHED_SESSION_COUNT = 20_000;
-const CACHED_SESSION_TTL_MS = 10 * 60_000;
+const CACHED_SESSION_TTL_MS = 10 * millisecondsInMinute;
 
 /** A guest has neither a principal nor an error. */
 interface Authentication {

@@ -5,7 +5,7 @@ const portSchema = z.coerce.number().int().min(0).max(65_535);
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
 const explorerUrlSchema = httpUrlSchema.includes('{hash}', { error: 'must contain {hash}' });
 
-function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
+function createListVariableSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
   return z
     .string()
     .default('')
@@ -22,10 +22,10 @@ const configSchema = z.object({
   METRICS_PORT: portSchema.optional(),
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  TRUSTED_PROXIES: createListSchema(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
+  TRUSTED_PROXIES: createListVariableSchema(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
 
-  NEWS_FEED_URLS: createListSchema(httpUrlSchema),
+  NEWS_FEED_URLS: createListVariableSchema(httpUrlSchema),
   NEWS_POLL_INTERVAL_SECONDS: z.coerce.number().int().min(1).max(3600).default(60),
 
   COIN_CATALOG_URL: httpUrlSchema.optional(),
@@ -45,9 +45,9 @@ const configSchema = z.object({
   PUSH_GATEWAY_URL: httpUrlSchema.optional(),
   PUSH_IOS_TOPIC: z.string().default('app.candlewire'),
 
-  GOOGLE_CLIENT_IDS: createListSchema(z.string()),
+  GOOGLE_CLIENT_IDS: createListVariableSchema(z.string()),
   GOOGLE_JWKS_URL: httpUrlSchema.default('https://www.googleapis.com/oauth2/v3/certs'),
-  APPLE_CLIENT_IDS: createListSchema(z.string()),
+  APPLE_CLIENT_IDS: createListVariableSchema(z.string()),
   APPLE_JWKS_URL: httpUrlSchema.default('https://appleid.apple.com/auth/keys'),
   APPLE_AUTH_URL: httpUrlSchema.default('https://appleid.apple.com'),
   ...appleKeyVariables,

@@ -7,7 +7,7 @@ import { DedicatedConnection } from './dedicated-connection.js';
 const CHANNEL = 'broadcast';
 const RECONNECT_DELAY_MS = 1000;
 
-export type BroadcastTopic = 'prices' | 'coins' | 'stories' | 'whales' | 'push-outbox';
+type BroadcastTopic = 'prices' | 'coins' | 'stories' | 'whales' | 'push-outbox';
 
 /**
  * Tells every process, this one included, that the rows of a topic changed. A signal carries no

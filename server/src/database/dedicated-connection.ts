@@ -5,7 +5,7 @@ import type { AppConfig } from '../config/app-config.js';
 import { InjectConfig } from '../config/config.module.js';
 import { buildConnectionOptions } from './connection-options.js';
 
-export interface DatabaseSession {
+interface DatabaseSession {
   query<Row extends pg.QueryResultRow>(text: string, values?: unknown[]): Promise<Row[]>;
   onNotification(listener: (payload: string) => void): void;
   /** Aborts when the connection ends, which also ends its LISTENs and advisory locks. */

@@ -1,7 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { ApiError } from '../api/api-error.js';
-import { createTextSchema } from '../api/common.schemas.js';
+import {
+  createTextSchema,
+  dateTimeInputSchema,
+  storableTimeSchema,
+} from '../api/common.schemas.js';
 import { createJwtVerifier, type JwtVerifier } from '../auth/jwt-verifier.js';
 import type { AppConfig } from '../config/app-config.js';
 import { InjectConfig } from '../config/config.module.js';
@@ -10,22 +14,16 @@ const MAX_IDENTIFIER_LENGTH = 255;
 
 const identifierSchema = createTextSchema(MAX_IDENTIFIER_LENGTH).min(1);
 
-/** PostgreSQL rejects the ISO form of a year that has more than four digits. */
-const timeSchema = z.date().min(new Date(0)).max(new Date('9999-12-31T23:59:59.999Z'));
-
 const receiptSchema = z
   .object({
     sub: identifierSchema,
     productId: identifierSchema,
-    expiresAt: z.iso
-      .datetime({ offset: true })
-      .transform((text) => new Date(text))
-      .pipe(timeSchema),
+    expiresAt: dateTimeInputSchema,
     // A fractional `iat` orders the receipts that were issued within one second.
     iat: z
       .number()
       .transform((seconds) => new Date(Math.round(seconds * 1000)))
-      .pipe(timeSchema),
+      .pipe(storableTimeSchema),
     willRenew: z.boolean().default(false),
   })
   .transform(({ sub, iat, ...claims }) => ({ ...claims, subscriptionId: sub, issuedAt: iat }));

@@ -9,5 +9,3 @@ export const FIAT_CURRENCIES = [
 ] as const;
 
 export const fiatCurrencySchema = z.enum(FIAT_CURRENCIES).meta({ id: 'FiatCurrency' });
-
-export type FiatCurrency = z.infer<typeof fiatCurrencySchema>;

@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { AppConfig } from '../config/app-config.js';
 import { InjectConfig } from '../config/config.module.js';
 import { SourceHealthService } from '../health/source-health.service.js';
@@ -10,8 +11,7 @@ import type { FiatRateRow } from './fiat-rates.tables.js';
 import { parseReferenceRates } from './parse-reference-rates.js';
 
 const SOURCE_NAME = 'fiat-rates';
-const POLL_INTERVAL_MS = 15 * 60_000;
-const DAY_MS = 24 * 60 * 60_000;
+const POLL_INTERVAL_MS = 15 * millisecondsInMinute;
 const MAX_RESPONSE_BYTES = 256 * 1024;
 
 @Injectable()
@@ -56,7 +56,8 @@ function toFiatRate({
   previousUnitsPerUsd,
   replacedAt,
 }: FiatRateRow): FiatRate {
-  const wasReplacedRecently = replacedAt !== null && Date.now() - replacedAt.getTime() < DAY_MS;
+  const wasReplacedRecently =
+    replacedAt !== null && Date.now() - replacedAt.getTime() < millisecondsInDay;
   if (previousUnitsPerUsd === null || !wasReplacedRecently) {
     return { currency, unitsPerUsd };
   }

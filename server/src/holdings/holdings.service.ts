@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import Big from 'big.js';
-import { ApiError } from '../api/api-error.js';
+import { ApiError, createNotFoundError } from '../api/api-error.js';
 import { lockUser } from '../auth/lock-user.js';
 import { type Database, InjectDatabase } from '../database/database.js';
 import { HoldingsRepository } from './holdings.repository.js';
@@ -43,7 +43,7 @@ export class HoldingsService {
   async updateHolding(userId: string, input: HoldingInput): Promise<Holding> {
     const row = await this.repository.updateHolding(toRow(userId, input));
     if (row === undefined) {
-      throw createNotFoundError(input.id);
+      throw createNotFoundError('holding', input.id);
     }
     return toHolding(row);
   }
@@ -51,13 +51,9 @@ export class HoldingsService {
   async deleteHolding(userId: string, id: string): Promise<void> {
     const wasDeleted = await this.repository.deleteHolding(userId, id);
     if (!wasDeleted) {
-      throw createNotFoundError(id);
+      throw createNotFoundError('holding', id);
     }
   }
-}
-
-function createNotFoundError(id: string): ApiError {
-  return new ApiError('not_found', `No holding has the id ${id}`);
 }
 
 function toRow(userId: string, input: HoldingInput): HoldingRow {

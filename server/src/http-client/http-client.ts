@@ -1,5 +1,4 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { retryAfter } from 'axios-retry';
 import type { z } from 'zod';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
@@ -42,9 +41,4 @@ export async function requestJson<Body>(
 ): Promise<Body> {
   const response = await requestBytes(request);
   return schema.parse(JSON.parse(response.data.toString()));
-}
-
-/** Returns the delay that a failed request's Retry-After header asks for, or 0. */
-export function getRetryAfterMs(error: unknown): number {
-  return axios.isAxiosError(error) ? retryAfter(error) : 0;
 }

@@ -1,13 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import axios from 'axios';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import PQueue from 'p-queue';
 import { z } from 'zod';
-import { getRetryAfterMs, requestJson, type UpstreamRequest } from './http-client.js';
+import { getRetryAfterMs } from './backoff.js';
+import { requestJson, type UpstreamRequest } from './http-client.js';
 
 const BURST_REQUEST_COUNT = 3;
 const DEFAULT_RETRY_AFTER_MS = 60_000;
-const MAX_RETRY_AFTER_MS = 24 * 60 * 60_000;
+const MAX_RETRY_AFTER_MS = millisecondsInDay;
 /** An exchange answers 418 to an address that ignored a 429. */
 const THROTTLING_STATUSES = [418, 429];
 const QUEUE_PRIORITIES = { polling: 1, backfill: 0 };
@@ -44,7 +45,11 @@ export class RateLimitedClient {
       throw new SourceThrottledError(this.retryAtMs);
     }
     const body = await requestJson(upstreamRequest, z.unknown()).catch((error: unknown) => {
-      throw isThrottlingError(error) ? this.suspendRequests(getRetryAfterMs(error)) : error;
+      const retryAfterMs = getRetryAfterMs(error, MAX_RETRY_AFTER_MS);
+      if (retryAfterMs > 0) {
+        throw this.suspendRequests(retryAfterMs);
+      }
+      throw hasThrottlingStatus(error) ? this.suspendRequests(DEFAULT_RETRY_AFTER_MS) : error;
     });
     if (throttlingBodySchema.safeParse(body).success) {
       throw this.suspendRequests(DEFAULT_RETRY_AFTER_MS);
@@ -66,15 +71,12 @@ export class RateLimitedClient {
     });
   }
 
-  private suspendRequests(retryAfterMs: number): SourceThrottledError {
-    const delayMs = Math.min(retryAfterMs || DEFAULT_RETRY_AFTER_MS, MAX_RETRY_AFTER_MS);
+  private suspendRequests(delayMs: number): SourceThrottledError {
     this.retryAtMs = Date.now() + delayMs;
     return new SourceThrottledError(this.retryAtMs);
   }
 }
 
-function isThrottlingError(error: unknown): boolean {
-  const hasThrottlingStatus =
-    axios.isAxiosError(error) && THROTTLING_STATUSES.includes(error.response?.status ?? 0);
-  return hasThrottlingStatus || getRetryAfterMs(error) > 0;
+function hasThrottlingStatus(error: unknown): boolean {
+  return axios.isAxiosError(error) && THROTTLING_STATUSES.includes(error.response?.status ?? 0);
 }

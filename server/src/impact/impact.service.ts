@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns';
-import { ApiError } from '../api/api-error.js';
+import { ApiError, createNotFoundError } from '../api/api-error.js';
 import { FLAT_BELOW_PCT, HIGH_FROM_PCT, MEDIUM_FROM_PCT } from './impact-bands.js';
 import { ImpactRepository } from './impact.repository.js';
 import type { ImpactPrediction, StoryImpact, TrackRecord } from './impact.schemas.js';
@@ -22,7 +22,7 @@ export class ImpactService {
   async getStoryImpact(storyId: string): Promise<StoryImpact> {
     const publishedAt = await this.repository.findPublicationTime(storyId);
     if (!publishedAt) {
-      throw new ApiError('not_found', `No story has the id ${storyId}`);
+      throw createNotFoundError('story', storyId);
     }
     const rows = await this.repository.listCoinImpacts(storyId);
     const unpredictedRows = rows.filter((row) => row.prediction === null);

@@ -3,7 +3,6 @@ import { subDays, subMilliseconds } from 'date-fns';
 import PQueue from 'p-queue';
 import { firstValueFrom, from, timeout } from 'rxjs';
 import { BroadcastService } from '../database/broadcast.service.js';
-import { type Database, InjectDatabase } from '../database/database.js';
 import { StoryImpactRepository } from '../stories/story-impact.repository.js';
 import { IMPACT_PREDICTOR, type ImpactInput, type ImpactPredictor } from './impact-predictor.js';
 import { type ImpactEstimate, impactEstimateSchema } from './impact.schemas.js';
@@ -28,7 +27,6 @@ export class PredictionService {
   private readonly logger = new Logger(PredictionService.name);
 
   constructor(
-    @InjectDatabase() private readonly database: Database,
     @Inject(IMPACT_PREDICTOR) private readonly predictor: ImpactPredictor,
     private readonly inputs: PredictionInputsRepository,
     private readonly predictions: PredictionsRepository,
@@ -54,7 +52,7 @@ export class PredictionService {
     const publishedAfter = subMilliseconds(new Date(), MAX_STORY_AGE_MS);
     const changes = await this.predictions.listChangedMagnitudes(publishedAfter);
     for (const { storyId, magnitude } of changes) {
-      await this.storyImpacts.saveImpactMagnitude(storyId, magnitude, this.database);
+      await this.storyImpacts.saveImpactMagnitude(storyId, magnitude);
     }
     if (changes.length > 0) {
       await this.broadcast.publish('stories');

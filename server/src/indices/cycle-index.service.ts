@@ -7,9 +7,9 @@ import {
   CYCLE_WINDOW_DAYS,
   getCyclePhase,
 } from './cycle-index.js';
+import { IndexReadingsRepository } from './index-readings.repository.js';
 import type { CycleIndex, CycleIndexReading } from './indices.schemas.js';
 import { cycleIndexReadings, type CycleIndexRow } from './indices.tables.js';
-import { ReadingsRepository } from './readings.repository.js';
 import { getUtcDateDaysAgo } from './utc-dates.js';
 
 const HISTORY_DAYS = 365;
@@ -19,7 +19,7 @@ const RATIO_DECIMAL_PLACES = 4;
 @Injectable()
 export class CycleIndexService implements OnModuleInit {
   constructor(
-    private readonly readings: ReadingsRepository,
+    private readonly readings: IndexReadingsRepository,
     private readonly bitcoinCloses: BitcoinClosesRepository,
     private readonly jobs: JobRegistry,
   ) {}

@@ -6,10 +6,10 @@ import { JobRegistry } from '../jobs/job-registry.js';
 import { BitcoinClosesRepository } from './bitcoin-closes.repository.js';
 import { MIN_SENTIMENT_STORY_COUNT } from './coin-sentiment.query.js';
 import { calculateFearGreed, FEAR_GREED_WINDOW_DAYS, getFearGreedLabel } from './fear-greed.js';
+import { IndexReadingsRepository } from './index-readings.repository.js';
 import { FEAR_GREED_COMPUTED } from './indices.events.js';
 import type { FearGreed, FearGreedReading } from './indices.schemas.js';
 import { fearGreedReadings, type FearGreedRow } from './indices.tables.js';
-import { ReadingsRepository } from './readings.repository.js';
 import { SentimentRepository } from './sentiment.repository.js';
 import { getUtcDateDaysAgo } from './utc-dates.js';
 
@@ -20,7 +20,7 @@ const JOB_INTERVAL_MS = 5000;
 export class FearGreedService implements OnModuleInit {
   constructor(
     @InjectConfig() private readonly config: AppConfig,
-    private readonly readings: ReadingsRepository,
+    private readonly readings: IndexReadingsRepository,
     private readonly bitcoinCloses: BitcoinClosesRepository,
     private readonly sentiment: SentimentRepository,
     private readonly jobs: JobRegistry,

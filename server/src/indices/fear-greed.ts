@@ -8,7 +8,7 @@ export const FEAR_GREED_LABELS = [
   'extreme_greed',
 ] as const;
 
-export type FearGreedLabel = (typeof FEAR_GREED_LABELS)[number];
+type FearGreedLabel = (typeof FEAR_GREED_LABELS)[number];
 
 /** How many daily closes one reading needs. */
 export const FEAR_GREED_WINDOW_DAYS = 270;

@@ -2,8 +2,8 @@ import { Module } from '@nestjs/common';
 import { BitcoinClosesRepository } from './bitcoin-closes.repository.js';
 import { CycleIndexService } from './cycle-index.service.js';
 import { FearGreedService } from './fear-greed.service.js';
+import { IndexReadingsRepository } from './index-readings.repository.js';
 import { IndicesController } from './indices.controller.js';
-import { ReadingsRepository } from './readings.repository.js';
 import { SentimentRepository } from './sentiment.repository.js';
 import { SentimentService } from './sentiment.service.js';
 
@@ -14,7 +14,7 @@ import { SentimentService } from './sentiment.service.js';
     CycleIndexService,
     SentimentService,
     BitcoinClosesRepository,
-    ReadingsRepository,
+    IndexReadingsRepository,
     SentimentRepository,
   ],
 })

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { ApiError } from '../api/api-error.js';
+import { createNotFoundError } from '../api/api-error.js';
 import { getSentimentLabel } from '../stories/curation/sentiment.js';
 import { MIN_SENTIMENT_STORY_COUNT } from './coin-sentiment.query.js';
 import type { CoinSentiment, LeaderboardEntry } from './indices.schemas.js';
@@ -14,7 +14,7 @@ export class SentimentService {
   async getCoinSentiment(coinId: string): Promise<CoinSentiment> {
     const row = await this.repository.findCoinSentiment(coinId, new Date());
     if (!row) {
-      throw new ApiError('not_found', `No coin has the id ${coinId}`);
+      throw createNotFoundError('coin', coinId);
     }
     return toCoinSentiment(row);
   }

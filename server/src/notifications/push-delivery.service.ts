@@ -1,11 +1,12 @@
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
-import { addMilliseconds, minutesToMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
 import PQueue from 'p-queue';
 import type { AppConfig } from '../config/app-config.js';
 import { InjectConfig } from '../config/config.module.js';
 import { BroadcastService } from '../database/broadcast.service.js';
 import { SourceHealthService } from '../health/source-health.service.js';
-import { getRetryAfterMs } from '../http-client/http-client.js';
+import { getRetryAfterMs } from '../http-client/backoff.js';
 import { JobRegistry } from '../jobs/job-registry.js';
 import { MetricsService } from '../metrics/metrics.service.js';
 import { type PushChannel, pushChannelEnum } from './notifications.tables.js';
@@ -21,7 +22,7 @@ import { PushTokensRepository } from './push-tokens.repository.js';
 
 const SOURCE_NAME = 'push-gateway';
 const POLL_INTERVAL_MS = 1000;
-const MAX_RETRY_AFTER_MS = minutesToMilliseconds(5);
+const MAX_RETRY_AFTER_MS = 5 * millisecondsInMinute;
 
 /** The pushes that a killed worker had claimed become due again after this long. */
 const LEASE_MS = GATEWAY_TIMEOUT_MS + 2000;
@@ -137,7 +138,7 @@ export class PushDeliveryService implements OnModuleInit, OnModuleDestroy {
   }
 
   private async handleRequestError(pushes: GatewayPush[], error: unknown): Promise<void> {
-    const retryAfterMs = Math.min(getRetryAfterMs(error), MAX_RETRY_AFTER_MS);
+    const retryAfterMs = getRetryAfterMs(error, MAX_RETRY_AFTER_MS);
     await this.outbox.scheduleRetry(getIds(pushes), retryAfterMs);
     await this.sourceHealth.recordFailure(SOURCE_NAME, error);
   }

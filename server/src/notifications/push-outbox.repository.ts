@@ -14,7 +14,7 @@ const MAX_BACKOFF_EXPONENT = 6;
 
 export type UserPush = PushContent & { userId: string };
 
-export type ClaimedPush = PushContent &
+type ClaimedPush = PushContent &
   Pick<PushOutboxRow, 'id' | 'channel'> & {
     createdAtMs: number;
     /** Null when the session has lost its token since the push was enqueued. */

@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { hoursToMilliseconds, subHours } from 'date-fns';
+import { subHours } from 'date-fns';
+import { millisecondsInHour } from 'date-fns/constants';
 import { BroadcastService } from '../database/broadcast.service.js';
 import type { Database } from '../database/database.js';
 import { JobRegistry } from '../jobs/job-registry.js';
@@ -19,7 +20,7 @@ export class PushOutboxService implements OnModuleInit {
   onModuleInit(): void {
     this.jobs.registerRecurringJob({
       name: 'prune-push-outbox',
-      intervalMs: hoursToMilliseconds(1),
+      intervalMs: millisecondsInHour,
       run: () => this.repository.deletePushesBefore(subHours(new Date(), PUSH_EXPIRY_HOURS)),
     });
   }

@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { hoursToMilliseconds } from 'date-fns';
+import { millisecondsInHour } from 'date-fns/constants';
 import { type Database, InjectDatabase } from '../database/database.js';
 import { acquireTransactionLock } from '../database/transaction-lock.js';
 import { JobRegistry } from '../jobs/job-registry.js';
@@ -28,7 +28,7 @@ export class StoryPushesService implements OnModuleInit {
   onModuleInit(): void {
     this.jobs.registerRecurringJob({
       name: 'prune-story-pushes',
-      intervalMs: hoursToMilliseconds(1),
+      intervalMs: millisecondsInHour,
       run: () => this.repository.deleteExpiredRows(),
     });
   }

@@ -1,8 +1,6 @@
-import Big from 'big.js';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { calculateChangePct } from '../prices/price-change.js';
 import type { StoryCoinDetail } from './stories.schemas.js';
-
-const PERCENT_DECIMAL_PLACES = 4;
 
 export type StoryCoinPrices = Omit<StoryCoinDetail, 'change1hPct' | 'change24hPct'>;
 
@@ -17,15 +15,14 @@ export function calculatePriceChanges(
     ...prices,
     priceAfter1hUsd,
     priceAfter24hUsd,
-    change1hPct: calculateChangePercent(prices.priceAtPublicationUsd, priceAfter1hUsd),
-    change24hPct: calculateChangePercent(prices.priceAtPublicationUsd, priceAfter24hUsd),
+    change1hPct: calculateKnownChangePct(prices.priceAtPublicationUsd, priceAfter1hUsd),
+    change24hPct: calculateKnownChangePct(prices.priceAtPublicationUsd, priceAfter24hUsd),
   };
 }
 
-function calculateChangePercent(startPrice: string | null, endPrice: string | null): string | null {
-  if (startPrice === null || endPrice === null) {
-    return null;
-  }
-  const change = new Big(endPrice).minus(startPrice);
-  return change.div(startPrice).times(100).round(PERCENT_DECIMAL_PLACES).toFixed();
+function calculateKnownChangePct(
+  startPrice: string | null,
+  endPrice: string | null,
+): string | null {
+  return startPrice === null || endPrice === null ? null : calculateChangePct(startPrice, endPrice);
 }

@@ -1,6 +1,2 @@
-/** Emitted after new or changed stories are committed. */
+/** Emitted after new or changed stories are committed. It has no payload. */
 export const STORIES_STORED = 'stories.stored';
-
-export interface StoriesStoredEvent {
-  storyIds: string[];
-}

@@ -65,8 +65,8 @@ export class StoriesRepository {
       .orderBy(sql`tag.position`);
   }
 
-  listSources(storyId: string, database: Database = this.database): Promise<StorySourceRow[]> {
-    return database
+  listSources(storyId: string): Promise<StorySourceRow[]> {
+    return this.database
       .select()
       .from(storySources)
       .where(eq(storySources.storyId, storyId))

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { ApiError } from '../api/api-error.js';
+import { ApiError, createNotFoundError } from '../api/api-error.js';
 import { type Page, toPage } from '../api/pagination.js';
 import type { Principal } from '../auth/access.decorators.js';
 import { calculatePriceChanges } from './price-changes.js';
@@ -51,7 +51,7 @@ export class StoriesService {
       this.repository.listCoinPrices(id),
     ]);
     if (row === undefined) {
-      throw new ApiError('not_found', `No story has the id ${id}`);
+      throw createNotFoundError('story', id);
     }
     const storyAgeMs = Date.now() - row.publishedAt.getTime();
     return {

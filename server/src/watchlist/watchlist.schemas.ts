@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { coinIdSchema, dateTimeSchema, idSchema } from '../api/common.schemas.js';
+import {
+  coinIdSchema,
+  dateTimeSchema,
+  idSchema,
+  storableTimeSchema,
+} from '../api/common.schemas.js';
 import { QUOTE_CURRENCIES } from './watchlist.tables.js';
 
 export const watchItemInputSchema = z
@@ -7,7 +12,8 @@ export const watchItemInputSchema = z
     coinId: coinIdSchema,
     quoteCurrency: z.enum(QUOTE_CURRENCIES).meta({ id: 'QuoteCurrency' }),
     addedAt: dateTimeSchema
-      .refine((text) => Date.parse(text) >= 0, { error: 'must not be before 1970' })
+      .transform((text) => new Date(text))
+      .pipe(storableTimeSchema)
       .optional()
       .describe('Defaults to now. Undo sends the earlier value, which restores the position.'),
   })

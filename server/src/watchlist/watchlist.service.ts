@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { ApiError } from '../api/api-error.js';
+import { ApiError, createNotFoundError } from '../api/api-error.js';
 import { lockUser } from '../auth/lock-user.js';
 import { type Database, InjectDatabase } from '../database/database.js';
 import { WatchlistRepository } from './watchlist.repository.js';
@@ -37,7 +37,7 @@ export class WatchlistService {
           `A watchlist holds at most ${MAX_WATCH_ITEM_COUNT} items`,
         );
       }
-      const item = { userId, coinId, quoteCurrency, addedAt: new Date(addedAt ?? Date.now()) };
+      const item = { userId, coinId, quoteCurrency, addedAt: addedAt ?? new Date() };
       return toWatchItem(await this.repository.insertItem(item, transaction));
     });
   }
@@ -45,7 +45,7 @@ export class WatchlistService {
   async removeItem(userId: string, id: string): Promise<void> {
     const wasDeleted = await this.repository.deleteItem(userId, id);
     if (!wasDeleted) {
-      throw new ApiError('not_found', `No watch item has the id ${id}`);
+      throw createNotFoundError('watch item', id);
     }
   }
 }

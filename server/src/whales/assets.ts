@@ -1,3 +1,6 @@
+/** The smallest transfer that is stored, and so the lowest threshold of a whale alert. */
+export const MIN_WHALE_VALUE_USD = 500_000;
+
 export const CHAINS = ['bitcoin', 'ethereum'] as const;
 export const WHALE_ASSETS = ['BTC', 'ETH', 'USDT', 'USDC', 'DAI', 'WBTC', 'WETH'] as const;
 

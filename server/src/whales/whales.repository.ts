@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { and, type Column, desc, eq, gte, lte, ne, notInArray, type SQL, sql } from 'drizzle-orm';
+import { matchAfterCursor } from '../api/pagination.js';
 import { type Database, InjectDatabase } from '../database/database.js';
 import type { WhaleAsset } from './assets.js';
 import { RESERVED_LABELS } from './labels/labels.js';
@@ -29,7 +30,7 @@ export class WhalesRepository {
           coinId ? eq(whaleTransfers.coinId, coinId) : undefined,
           from ? gte(ts, from) : undefined,
           to ? lte(ts, to) : undefined,
-          cursor ? sql`(${ts}, ${id}) < (${cursor.time}, ${cursor.id})` : undefined,
+          matchAfterCursor(ts, id, cursor),
         ),
       )
       .orderBy(desc(ts), desc(id))

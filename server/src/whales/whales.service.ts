@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import Big from 'big.js';
 import { subHours } from 'date-fns/subHours';
-import { ApiError } from '../api/api-error.js';
+import { ApiError, createNotFoundError } from '../api/api-error.js';
 import { type Page, toPage } from '../api/pagination.js';
 import type { AppConfig } from '../config/app-config.js';
 import { InjectConfig } from '../config/config.module.js';
@@ -50,7 +50,7 @@ export class WhalesService {
   async getTransfer(id: string): Promise<WhaleTransferDetail> {
     const row = await this.repository.findTransfer(id);
     if (!row) {
-      throw new ApiError('not_found', `No whale transfer has the id ${id}`);
+      throw createNotFoundError('whale transfer', id);
     }
     const explorerUrlTemplate =
       row.chain === 'bitcoin'

@@ -28,7 +28,7 @@ function insertBreakingStory(overrides = {}) {
 
 async function emitBreakingStory(overrides = {}) {
   const story = await insertBreakingStory(overrides);
-  await fixture.emitEvent(STORIES_STORED, { storyIds: [story.id] });
+  await fixture.emitEvent(STORIES_STORED);
   return story;
 }
 

@@ -11,7 +11,7 @@ async function emitScores(...scores: string[]) {
   for (const sentimentScore of scores) {
     await insertStory(fixture.app, { sentimentScore, coinIds: ['ethereum'] });
   }
-  await fixture.emitEvent(STORIES_STORED, { storyIds: [] });
+  await fixture.emitEvent(STORIES_STORED);
 }
 
 /** Stores and evaluates one reading on each following day. */
@@ -112,6 +112,20 @@ describe('a recurring fear_greed alert at 25', () => {
     await fixture.runSweep();
 
     expect(await fixture.listEvents()).toHaveLength(1);
+  });
+
+  it("fires on today's reading when it replaces a price alert that fired since", async () => {
+    await emitDailyIndices(20);
+    const { id } = await fixture.fireAlert();
+    advanceClock({ seconds: 1 });
+    await fixture.putAlert(id, INDEX_ALERT);
+
+    await fixture.runSweep();
+
+    expect(await fixture.listEvents()).toMatchObject([
+      { type: 'fear_greed' },
+      { type: 'price_level' },
+    ]);
   });
 
   it('ignores a reading from before yesterday', async () => {

@@ -57,7 +57,7 @@ describe('GET /stories/:id/impact', () => {
 
 describe('the predict-impact job', () => {
   it('is queued by STORIES_STORED', async () => {
-    await app.get(EventEmitter2).emitAsync(STORIES_STORED, { storyIds: [randomUUID()] });
+    await app.get(EventEmitter2).emitAsync(STORIES_STORED);
 
     const { rows } = await app.database.execute(
       sql`SELECT task_identifier FROM graphile_worker.jobs`,

@@ -36,7 +36,7 @@ export function buildRss(items: ItemElements[], publisher = 'Alpha', channelXml 
 }
 
 /** A feed that sends whatever response a test sets. */
-export class StubFeed {
+class StubFeed {
   response: StubResponse = {};
   requestHeaders: IncomingHttpHeaders[] = [];
 

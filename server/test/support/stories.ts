@@ -6,7 +6,7 @@ import { stories, storyCoins, storySources } from '../../src/stories/stories.tab
 import type { TestApp } from './test-app.js';
 import type { TestUser } from './users.js';
 
-export type StoryOverrides = Partial<typeof stories.$inferInsert>;
+type StoryOverrides = Partial<typeof stories.$inferInsert>;
 
 function buildStory(overrides: StoryOverrides = {}) {
   const { sourceName = 'Ledger Post' } = overrides;

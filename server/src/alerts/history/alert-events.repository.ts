@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import type { PageQuery } from '../../api/pagination.js';
+import { matchAfterCursor, type PageQuery } from '../../api/pagination.js';
 import { type Database, InjectDatabase } from '../../database/database.js';
 import { type AlertEventRow, alertEvents } from '../alerts.tables.js';
 
@@ -9,8 +9,7 @@ export class AlertEventsRepository {
   constructor(@InjectDatabase() private readonly database: Database) {}
 
   listEvents(userId: string, { cursor, limit }: Partial<PageQuery> = {}): Promise<AlertEventRow[]> {
-    const isAfterCursor =
-      cursor && sql`(${alertEvents.firedAt}, ${alertEvents.id}) < (${cursor.time}, ${cursor.id})`;
+    const isAfterCursor = matchAfterCursor(alertEvents.firedAt, alertEvents.id, cursor);
     const query = this.database
       .select()
       .from(alertEvents)

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { ApiError } from '../../api/api-error.js';
+import { createNotFoundError } from '../../api/api-error.js';
 import { type Page, type PageQuery, toPage } from '../../api/pagination.js';
 import type { AlertEvent } from '../alerts.schemas.js';
 import type { AlertEventRow } from '../alerts.tables.js';
@@ -24,7 +24,7 @@ export class AlertEventsService {
   async getEvent(userId: string, id: string): Promise<AlertEvent> {
     const row = await this.repository.findEvent(userId, id);
     if (row === undefined) {
-      throw new ApiError('not_found', `No alert event has the id ${id}`);
+      throw createNotFoundError('alert event', id);
     }
     return toAlertEvent(row);
   }

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { PushContent } from '../../notifications/notifications.tables.js';
+import { BURN_LABEL, MINT_LABEL, UNKNOWN_LABEL } from '../../whales/labels/labels.js';
 import type { AlertEventRow, AlertType } from '../alerts.tables.js';
 import type { TransferSummary } from '../evaluation/occurrence-alerts.repository.js';
 import type { ReadingType } from '../readings/reading.js';
@@ -47,10 +48,10 @@ export function describeTransfer(transfer: Omit<TransferSummary, 'id'>): string 
   const amount = new Big(transfer.amount);
   const roundedAmount = amount.round(amount.lt(1000) ? 2 : 0);
   const subject = `${formatDecimal(roundedAmount)} ${asset} (${formatCompactUsd(usdValue)})`;
-  if (fromLabel === 'mint') {
+  if (fromLabel === MINT_LABEL) {
     return `${subject} was minted to ${describeWallet(toLabel)}`;
   }
-  if (toLabel === 'burn') {
+  if (toLabel === BURN_LABEL) {
     return `${subject} was burned by ${describeWallet(fromLabel)}`;
   }
   if (fromLabel === toLabel) {
@@ -85,14 +86,14 @@ function describeScore(subject: string, { direction, threshold, value }: FiredRe
     subject,
     direction,
     thresholdText,
-    formatBeside(new Big(value), threshold),
+    formatValueAgainstThreshold(new Big(value), threshold),
   );
 }
 
 function describePercentMove(reading: FiredReading): string {
   const { coinSymbol, direction, threshold, value, windowHours } = reading;
   const verb = direction === 'up' ? 'rose' : 'fell';
-  const percent = formatBeside(new Big(value).abs(), threshold);
+  const percent = formatValueAgainstThreshold(new Big(value).abs(), threshold);
   const window = windowHours === 1 ? '1 hour' : `${windowHours} hours`;
   return `${coinSymbol} ${verb} ${percent}% in ${window}, past your ${formatDecimal(new Big(threshold))}% alert`;
 }
@@ -111,10 +112,10 @@ function describeCrossing(
   return `${subject} ${verb} ${thresholdText} and is now ${valueText}`;
 }
 
-function formatBeside(value: Big, threshold: string): string {
+function formatValueAgainstThreshold(value: Big, threshold: string): string {
   return formatDecimal(preserveSide(value, value.round(2), new Big(threshold)));
 }
 
 function describeWallet(label: string): string {
-  return label === 'unknown' ? 'an unknown wallet' : label;
+  return label === UNKNOWN_LABEL ? 'an unknown wallet' : label;
 }

@@ -13,7 +13,7 @@ const DENSE_HISTORY_HOURS = 25;
 const DENSE_HISTORY_TOLERANCE_MINUTES = 15;
 const HOURLY_HISTORY_TOLERANCE_MINUTES = 75;
 
-export interface CoinSentiment {
+interface CoinSentiment {
   coinId: string;
   meanScore: string;
   storyCount: number;

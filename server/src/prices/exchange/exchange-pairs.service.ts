@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { AppConfig } from '../../config/app-config.js';
 import { InjectConfig } from '../../config/config.module.js';
 import { SourceHealthService } from '../../health/source-health.service.js';
@@ -9,7 +10,7 @@ import { PriceStreamSource, type Ticker } from './price-stream-source.js';
 import { convertUsdtToUsd, doPricesAgree } from './ticker-rules.js';
 
 const SOURCE_NAME = 'exchange-rest';
-const POLL_INTERVAL_MS = 5 * 60_000;
+const POLL_INTERVAL_MS = 5 * millisecondsInMinute;
 
 /** What is needed to turn a ticker into a coin's USD quote. */
 export interface PairMapping {

@@ -4,6 +4,7 @@ import { max } from 'date-fns/max';
 import type { AppConfig } from '../../config/app-config.js';
 import { InjectConfig } from '../../config/config.module.js';
 import { SourceHealthService } from '../../health/source-health.service.js';
+import { calculateBackoffMs } from '../../http-client/backoff.js';
 import { JobRegistry } from '../../jobs/job-registry.js';
 import { PricesService } from '../prices.service.js';
 import { ExchangePairsService, type PairMapping } from './exchange-pairs.service.js';
@@ -14,8 +15,9 @@ import { toPriceQuote } from './ticker-rules.js';
 const SOURCE_NAME = 'exchange-stream';
 const TAKEOVER_INTERVAL_MS = 5000;
 const CONFIRMATION_INTERVAL_MS = 10_000;
-const MIN_RECONNECT_DELAY_MS = 500;
-const MAX_RECONNECT_DELAY_MS = 30_000;
+const RECONNECT_BACKOFF = { initialDelayMs: 1000, maxDelayMs: 30_000 };
+/** A connection that lasted this long resets the backoff. */
+const MIN_STABLE_DURATION_MS = 30_000;
 
 /** Holds the exchange stream in the one process that has the job's lock. */
 @Injectable()
@@ -43,7 +45,7 @@ export class ExchangeStreamService implements OnModuleInit {
 
   /** Ends by throwing when `signal` aborts. */
   private async streamWithReconnect(signal: AbortSignal): Promise<void> {
-    let delayMs = MIN_RECONNECT_DELAY_MS;
+    let failureCount = 0;
     while (true) {
       const startedAtMs = Date.now();
       try {
@@ -52,9 +54,9 @@ export class ExchangeStreamService implements OnModuleInit {
         signal.throwIfAborted();
         await this.health.recordFailure(SOURCE_NAME, error);
       }
-      const wasStable = Date.now() - startedAtMs > MAX_RECONNECT_DELAY_MS;
-      delayMs = wasStable ? MIN_RECONNECT_DELAY_MS : Math.min(delayMs * 2, MAX_RECONNECT_DELAY_MS);
-      await sleep(delayMs, undefined, { signal });
+      const wasStable = Date.now() - startedAtMs > MIN_STABLE_DURATION_MS;
+      failureCount = wasStable ? 1 : failureCount + 1;
+      await sleep(calculateBackoffMs(failureCount, RECONNECT_BACKOFF), undefined, { signal });
     }
   }
 

@@ -1,9 +1,9 @@
 import Big from 'big.js';
+import { calculateChangePct } from '../price-change.js';
 import type { PriceQuote } from '../price-quote.js';
 import type { Ticker } from './price-stream-source.js';
 
 const USD_SIGNIFICANT_DIGITS = 12;
-const CHANGE_DECIMAL_PLACES = 4;
 /** Allows for a catalog price that is a few minutes old in a fast market. */
 const MAX_MATCH_DEVIATION = 0.05;
 
@@ -18,12 +18,11 @@ export function doPricesAgree(exchangePriceUsd: string, catalogPriceUsd: string)
 }
 
 export function toPriceQuote(ticker: Ticker, coinId: string, usdPerUsdt: string): PriceQuote {
-  const change24hPct = new Big(ticker.last).minus(ticker.open).times(100).div(ticker.open);
   return {
     coinId,
     quotedAt: ticker.eventTime,
     priceUsd: convertUsdtToUsd(ticker.last, usdPerUsdt),
-    change24hPct: change24hPct.round(CHANGE_DECIMAL_PLACES).toFixed(),
+    change24hPct: calculateChangePct(ticker.open, ticker.last),
     high24h: convertUsdtToUsd(ticker.high, usdPerUsdt),
     low24h: convertUsdtToUsd(ticker.low, usdPerUsdt),
   };

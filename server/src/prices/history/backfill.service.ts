@@ -1,8 +1,10 @@
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
-import { addSeconds } from 'date-fns/addSeconds';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { millisecondsInHour } from 'date-fns/constants';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { AppConfig } from '../../config/app-config.js';
 import { InjectConfig } from '../../config/config.module.js';
+import { calculateBackoffMs } from '../../http-client/backoff.js';
 import { SourceThrottledError } from '../../http-client/rate-limited-client.js';
 import { JobRegistry } from '../../jobs/job-registry.js';
 import { CoinCatalogSource } from '../catalog/coin-catalog-source.js';
@@ -20,8 +22,7 @@ import { type BackfillStep, planBackfill } from './history-rules.js';
 import { PricePointsRepository } from './price-points.repository.js';
 
 const POLL_INTERVAL_MS = 2000;
-const MIN_RETRY_DELAY_SECONDS = 10;
-const MAX_RETRY_DELAY_SECONDS = 60 * 60;
+const RETRY_BACKOFF = { initialDelayMs: 10_000, maxDelayMs: millisecondsInHour };
 /** After this many failures a chart stops saying that it is loading. The retries continue. */
 const MAX_LOADING_FAILURE_COUNT = 3;
 
@@ -124,10 +125,7 @@ export class BackfillService implements OnModuleInit {
       return;
     }
     this.logger.warn({ message: 'Backfill failed', coinId: backfill.coinId, error });
-    const delaySeconds = Math.min(
-      MIN_RETRY_DELAY_SECONDS * 2 ** backfill.failureCount,
-      MAX_RETRY_DELAY_SECONDS,
-    );
-    await this.backfills.markFailed(backfill, addSeconds(new Date(), delaySeconds));
+    const delayMs = calculateBackoffMs(backfill.failureCount + 1, RETRY_BACKOFF);
+    await this.backfills.markFailed(backfill, addMilliseconds(new Date(), delayMs));
   }
 }

@@ -14,9 +14,9 @@ export interface ChartWindow {
 }
 
 export function resolveChartWindow(query: PriceHistoryQuery, now: Date): ChartWindow {
-  const to = new Date(query.to ?? now);
+  const to = query.to ?? now;
   const rangeMs = RANGE_DAYS[query.range ?? '1D'] * millisecondsInDay;
-  const from = new Date(query.from ?? to.getTime() - rangeMs);
+  const from = query.from ?? new Date(to.getTime() - rangeMs);
 
   const minBucketMs = (to.getTime() - from.getTime()) / MAX_BUCKET_COUNT;
   const wholeDaysMs = Math.ceil(minBucketMs / millisecondsInDay) * millisecondsInDay;

@@ -1,9 +1,10 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { millisecondsInHour } from 'date-fns/constants';
 import { CoinsRepository } from '../../coins/coins.repository.js';
 import { JobRegistry } from '../../jobs/job-registry.js';
 import { PricePointsRepository } from './price-points.repository.js';
 
-const DOWNSAMPLING_INTERVAL_MS = 60 * 60_000;
+const DOWNSAMPLING_INTERVAL_MS = millisecondsInHour;
 
 @Injectable()
 export class DownsamplingService implements OnModuleInit {

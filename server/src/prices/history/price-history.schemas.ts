@@ -1,25 +1,19 @@
 import { z } from 'zod';
-import { dateTimeSchema, decimalSchema } from '../../api/common.schemas.js';
-
-const boundarySchema = z.iso
-  .datetime({ offset: true })
-  .refine((text) => text >= '2000' && text < '3000', {
-    error: 'must be in the years 2000 to 2999',
-  });
+import { dateTimeInputSchema, dateTimeSchema, decimalSchema } from '../../api/common.schemas.js';
 
 export const chartRangeSchema = z.enum(['1D', '7D', '30D', '1Y']).meta({ id: 'ChartRange' });
 
 export const priceHistoryQuerySchema = z
   .object({
     range: chartRangeSchema.optional(),
-    from: boundarySchema.optional().describe('Replaces `range`, which defaults to 1D.'),
-    to: boundarySchema.optional().describe('Defaults to now.'),
+    from: dateTimeInputSchema.optional().describe('Replaces `range`, which defaults to 1D.'),
+    to: dateTimeInputSchema.optional().describe('Defaults to now.'),
   })
   .refine(({ range, from }) => range === undefined || from === undefined, {
     path: ['range'],
     error: 'must not be combined with from',
   })
-  .refine(({ from, to }) => !from || !to || Date.parse(from) < Date.parse(to), {
+  .refine(({ from, to }) => !from || !to || from < to, {
     path: ['to'],
     error: 'must be later than from',
   });

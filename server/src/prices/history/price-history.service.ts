@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { ApiError } from '../../api/api-error.js';
+import { createNotFoundError } from '../../api/api-error.js';
 import { CoinsRepository } from '../../coins/coins.repository.js';
 import { BackfillService } from './backfill.service.js';
 import { resolveChartWindow } from './chart-window.js';
@@ -18,7 +18,7 @@ export class PriceHistoryService {
   async getHistory(coinId: string, query: PriceHistoryQuery): Promise<PriceHistory> {
     const coin = await this.coins.findCoin(coinId);
     if (coin === undefined) {
-      throw new ApiError('not_found', `No coin has the id ${coinId}`);
+      throw createNotFoundError('coin', coinId);
     }
     const isLoading = await this.backfill.requestHistory(coinId);
     const window = resolveChartWindow(query, new Date());

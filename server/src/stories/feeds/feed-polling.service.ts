@@ -1,10 +1,11 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addMilliseconds, addMinutes } from 'date-fns';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { AppConfig } from '../../config/app-config.js';
 import { InjectConfig } from '../../config/config.module.js';
 import { SourceHealthService } from '../../health/source-health.service.js';
-import { getRetryAfterMs } from '../../http-client/http-client.js';
+import { calculateBackoffMs, getRetryAfterMs } from '../../http-client/backoff.js';
 import { JobRegistry } from '../../jobs/job-registry.js';
 import { StoryIngestionService } from '../ingestion/story-ingestion.service.js';
 import { cleanFeed } from './clean-feed.js';
@@ -12,7 +13,10 @@ import { FeedStatesRepository } from './feed-states.repository.js';
 import type { FeedStateRow } from './feeds.tables.js';
 import { fetchFeed } from './fetch-feed.js';
 import { parseFeedXml } from './parse-feed.js';
-import { calculateRetryDelayMs, clampTtlMinutes } from './poll-schedule.js';
+
+const MAX_TTL_MINUTES = 60;
+const MAX_BACKOFF_MS = millisecondsInHour;
+const MAX_RETRY_AFTER_MS = millisecondsInDay;
 
 interface FeedSubscription {
   id: string;
@@ -107,7 +111,11 @@ export class FeedPollingService implements OnModuleInit {
   }
 
   private async scheduleRetry(id: string, failureCount: number, error: unknown): Promise<void> {
-    const delayMs = calculateRetryDelayMs(this.intervalMs, failureCount, getRetryAfterMs(error));
+    const backoffMs = calculateBackoffMs(failureCount, {
+      initialDelayMs: this.intervalMs,
+      maxDelayMs: MAX_BACKOFF_MS,
+    });
+    const delayMs = Math.max(backoffMs, getRetryAfterMs(error, MAX_RETRY_AFTER_MS));
     const nextPollAt = addMilliseconds(new Date(), delayMs);
     await this.repository.saveState({ id, failureCount, nextPollAt });
   }
@@ -116,8 +124,12 @@ export class FeedPollingService implements OnModuleInit {
 /** The health name omits all of `url` but its host, because any other part may hold a credential. */
 function createSubscription(url: string, index: number): FeedSubscription {
   return {
-    id: createHash('sha256').update(url).digest('hex'),
+    id: hash('sha256', url),
     url,
     healthName: `news:${index + 1}:${new URL(url).hostname}`,
   };
+}
+
+function clampTtlMinutes(ttlMinutes = 0): number {
+  return Math.min(Math.max(Math.round(ttlMinutes), 0), MAX_TTL_MINUTES);
 }

@@ -6,7 +6,7 @@ import PQueue from 'p-queue';
 import { BroadcastService } from '../../database/broadcast.service.js';
 import { JobRegistry } from '../../jobs/job-registry.js';
 import type { Feed } from '../feeds/clean-feed.js';
-import { STORIES_STORED, type StoriesStoredEvent } from '../stories.events.js';
+import { STORIES_STORED } from '../stories.events.js';
 import { createCoinCatalog } from './coin-catalog.js';
 import { StoryIngestionRepository } from './story-ingestion.repository.js';
 import { StoryWriter } from './story-writer.js';
@@ -36,10 +36,10 @@ export class StoryIngestionService implements OnModuleInit {
 
   /** The items of a feed's first read are backfill, which never pushes. */
   async storeFeed(feed: Feed, isFirstRead: boolean, signal: AbortSignal): Promise<void> {
-    const storyIds = await this.feedQueue.add(() => this.storeItems(feed, isFirstRead, signal), {
-      throwOnTimeout: true,
-    });
-    await this.notifyListeners(storyIds);
+    const hasChanges = await this.feedQueue.add(() => this.storeItems(feed, isFirstRead, signal));
+    if (hasChanges) {
+      await this.notifyListeners();
+    }
   }
 
   /** Tags the stories that were stored while the coin catalog was empty. */
@@ -56,40 +56,37 @@ export class StoryIngestionService implements OnModuleInit {
       signal.throwIfAborted();
       await this.writer.recomposeStory(storyId, catalog);
     }
-    await this.notifyListeners(storyIds);
+    await this.notifyListeners();
   }
 
+  /** Returns whether any story was created or changed. */
   private async storeItems(
     feed: Feed,
     isFirstRead: boolean,
     signal: AbortSignal,
-  ): Promise<string[]> {
+  ): Promise<boolean> {
     const now = new Date();
     const retentionStart = getRetentionStart();
     const items = feed.items
       .filter(({ declaredAt }) => declaredAt === null || declaredAt >= retentionStart)
       .toSorted((first, second) => compareAsc(first.declaredAt ?? now, second.declaredAt ?? now));
     if (items.length === 0) {
-      return [];
+      return false;
     }
     const publisher = await this.repository.findOrInsertPublisher(feed.publisher);
     const catalog = createCoinCatalog(await this.repository.listCoins());
-    const storyIds = new Set<string>();
+    let hasChanges = false;
     for (const item of items) {
       signal.throwIfAborted();
-      const storyId = await this.writer.storeItem(item, { publisher, catalog, isFirstRead, now });
-      if (storyId !== null) {
-        storyIds.add(storyId);
-      }
+      const wasStored = await this.writer.storeItem(item, { publisher, catalog, isFirstRead, now });
+      hasChanges ||= wasStored;
     }
-    return [...storyIds];
+    return hasChanges;
   }
 
-  private async notifyListeners(storyIds: string[]): Promise<void> {
-    if (storyIds.length > 0) {
-      await this.broadcast.publish('stories');
-      await this.events.emitAsync(STORIES_STORED, { storyIds } satisfies StoriesStoredEvent);
-    }
+  private async notifyListeners(): Promise<void> {
+    await this.broadcast.publish('stories');
+    await this.events.emitAsync(STORIES_STORED);
   }
 
   private async deleteExpiredStories(signal: AbortSignal): Promise<void> {

@@ -32,19 +32,21 @@ export class StoryWriter {
     private readonly repository: StoryIngestionRepository,
   ) {}
 
-  /** Returns the id of the story that `item` created or changed, or null when it changed none. */
-  async storeItem(item: FeedItem, context: FeedContext): Promise<string | null> {
+  /** Returns whether `item` created or changed a story. */
+  async storeItem(item: FeedItem, context: FeedContext): Promise<boolean> {
     const { publisher, catalog, now } = context;
     const editions = await this.repository.listEditions(publisher.id, item.content);
     const edition = findStoredEdition(item, editions, now);
     if (edition === undefined) {
-      return this.saveSource(await this.createSource(item, context), catalog);
+      await this.saveSource(await this.createSource(item, context), catalog);
+      return true;
     }
     // Another publisher's feed may link to an article, but may not rewrite it.
     if (edition.publisherId === publisher.id && isRevision(item, edition)) {
-      return this.saveSource({ ...edition, ...item.content }, catalog);
+      await this.saveSource({ ...edition, ...item.content }, catalog);
+      return true;
     }
-    return null;
+    return false;
   }
 
   async recomposeStory(storyId: string, catalog: CoinCatalog): Promise<void> {
@@ -80,15 +82,14 @@ export class StoryWriter {
     return findSameEvent({ title, coinIds }, candidates)?.id;
   }
 
-  /** Adds `source` to its story, or replaces its publisher's earlier text. Returns the story's id. */
-  private async saveSource(source: StorySourceRow, catalog: CoinCatalog): Promise<string> {
+  /** Adds `source` to its story, or replaces its publisher's earlier text. */
+  private async saveSource(source: StorySourceRow, catalog: CoinCatalog): Promise<void> {
     const storedSources = await this.stories.listSources(source.storyId);
     const sources = storedSources
       .filter(({ publisherId }) => publisherId !== source.publisherId)
       .concat(source)
       .toSorted((first, second) => compareAsc(first.publishedAt, second.publishedAt));
     await this.saveStory(sources, catalog);
-    return source.storyId;
   }
 
   private saveStory(sources: StorySourceRow[], catalog: CoinCatalog): Promise<void> {

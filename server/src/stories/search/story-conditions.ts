@@ -1,5 +1,6 @@
 import { subHours } from 'date-fns';
 import { and, arrayOverlaps, gte, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { matchAfterCursor } from '../../api/pagination.js';
 import type { SentimentSide, StoryFilter, StoryPageQuery, Timeframe } from '../stories.schemas.js';
 import {
   type ImpactMagnitude,
@@ -23,7 +24,7 @@ const MAX_INDEXED_COIN_COUNT = { alone: 120, combined: 40 };
 
 export function matchTimeRange({ timeframe, from, to, cursor }: StoryPageQuery): SQL {
   const condition = and(
-    cursor && sql`(${stories.publishedAt}, ${stories.id}) < (${cursor.time}, ${cursor.id})`,
+    matchAfterCursor(stories.publishedAt, stories.id, cursor),
     timeframe && gte(stories.publishedAt, subHours(new Date(), TIMEFRAME_HOURS[timeframe])),
     from && gte(stories.publishedAt, from),
     to && lte(stories.publishedAt, to),

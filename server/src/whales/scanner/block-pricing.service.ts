@@ -1,17 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import Big from 'big.js';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { min } from 'date-fns/min';
-import { ASSET_DEFINITIONS, type Chain, STABLECOIN_IDS } from '../assets.js';
+import { ASSET_DEFINITIONS, type Chain, MIN_WHALE_VALUE_USD, STABLECOIN_IDS } from '../assets.js';
 import type { ChainBlock } from '../chains/chain-reader.js';
 import type { NewWhaleTransfer } from '../whales.tables.js';
 import { BlockPricesRepository, type CoinPrices } from './block-prices.repository.js';
 
-const MIN_WHALE_VALUE_USD = 500_000;
 const LATEST_PRICE_TOLERANCE_MINUTES = 2;
 /** Backfilled history has a point about every hour. */
 const PRICE_TOLERANCE_MINUTES = 90;
-const MISSING_PRICE_TIMEOUT_MS = 5 * 60_000;
+const MISSING_PRICE_TIMEOUT_MS = 5 * millisecondsInMinute;
 
 interface Quote {
   priceUsd: string;

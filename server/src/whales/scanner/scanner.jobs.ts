@@ -1,9 +1,10 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { subDays } from 'date-fns/subDays';
 import type { AppConfig } from '../../config/app-config.js';
 import { InjectConfig } from '../../config/config.module.js';
 import { SourceHealthService } from '../../health/source-health.service.js';
-import { getRetryAfterMs } from '../../http-client/http-client.js';
+import { getRetryAfterMs } from '../../http-client/backoff.js';
 import { JobRegistry, type RecurringJob } from '../../jobs/job-registry.js';
 import { BitcoinReader } from '../chains/bitcoin-reader.js';
 import type { ChainReader } from '../chains/chain-reader.js';
@@ -17,9 +18,9 @@ import { ScannerService } from './scanner.service.js';
 const POLL_INTERVAL_MS = 1000;
 const FAILURE_COUNT_BEFORE_BACKOFF = 10;
 const BACKOFF_DELAY_MS = 10_000;
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
+const MAX_RETRY_AFTER_MS = 5 * millisecondsInMinute;
 const RETENTION_DAYS = 90;
-const RETENTION_INTERVAL_MS = 60 * 60_000;
+const RETENTION_INTERVAL_MS = millisecondsInHour;
 
 @Injectable()
 export class ScannerJobs implements OnModuleInit {
@@ -81,5 +82,5 @@ export class ScannerJobs implements OnModuleInit {
 
 function getRetryDelayMs(error: unknown, failureCount: number): number {
   const backoffMs = failureCount < FAILURE_COUNT_BEFORE_BACKOFF ? 0 : BACKOFF_DELAY_MS;
-  return Math.min(Math.max(backoffMs, getRetryAfterMs(error)), MAX_RETRY_DELAY_MS);
+  return Math.max(backoffMs, getRetryAfterMs(error, MAX_RETRY_AFTER_MS));
 }

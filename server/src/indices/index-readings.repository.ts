@@ -9,7 +9,7 @@ import {
 } from './indices.tables.js';
 
 @Injectable()
-export class ReadingsRepository {
+export class IndexReadingsRepository {
   constructor(@InjectDatabase() private readonly database: Database) {}
 
   listFearGreedReadings(firstDate: string): Promise<FearGreedRow[]> {
