@@ -15,7 +15,7 @@ async function connectPeer() {
 describe('StreamClient', () => {
   it('drops a peer that does not read its frames', async () => {
     const { peer, socket, client } = await connectPeer();
-    const frame = Buffer.alloc(100_000, ' ');
+    const frame = ' '.repeat(100_000);
     peer.pause();
 
     for (let frameIndex = 0; frameIndex < 500; frameIndex += 1) {

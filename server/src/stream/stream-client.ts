@@ -24,12 +24,12 @@ export class StreamClient {
     });
   }
 
-  sendFrame(frame: Buffer): void {
+  sendFrame(frame: string): void {
     if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) {
       this.socket.terminate();
       return;
     }
-    this.socket.send(frame, { binary: false });
+    this.socket.send(frame);
   }
 
   /** Drops the client if it has not answered the previous call's ping. */

@@ -74,19 +74,19 @@ export class StreamGateway implements OnGatewayConnection, OnModuleInit, OnModul
   }
 }
 
-function encodeMessage(message: ServerMessage): Buffer {
-  return Buffer.from(JSON.stringify(message));
+function encodeMessage(message: ServerMessage): string {
+  return JSON.stringify(message);
 }
 
 function sendTicks(clients: Iterable<StreamClient>, coinIds: string[], ticks: EncodedTicks): void {
   const selectedTicks = coinIds.map((id) => ticks.get(id)).filter((tick) => tick !== undefined);
   if (selectedTicks.length > 0) {
     const json = `{"event":"prices","data":{"ticks":[${selectedTicks.join(',')}]}}`;
-    sendToClients(clients, Buffer.from(json));
+    sendToClients(clients, json);
   }
 }
 
-function sendToClients(clients: Iterable<StreamClient>, frame: Buffer): void {
+function sendToClients(clients: Iterable<StreamClient>, frame: string): void {
   for (const client of clients) {
     client.sendFrame(frame);
   }
