@@ -3,6 +3,7 @@ import type { SentimentSide } from './story';
 
 /** The API's limits. */
 export const MAX_SEARCH_TEXT_LENGTH = 200;
+export const MAX_SOURCE_COUNT = 50;
 const MAX_COIN_COUNT = 500;
 
 export interface NewsFilter {

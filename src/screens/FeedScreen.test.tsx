@@ -161,6 +161,17 @@ describe('Feed filters', () => {
     await expectLastQuery({ timeframe: '7d', sources: 'Chain Daily' });
   });
 
+  it('refuses a 51st source', async () => {
+    changeNewsFilter({ sources: Array.from({ length: 50 }, (_, index) => `Source ${index}`) });
+    await renderApp({ user: buildPremiumUser() });
+    await pressButton('Filters');
+    await pressButton(/^Sources: /);
+
+    await pressCheckbox('Chain Daily, Limit of 50 reached');
+
+    expect(screen.getByRole('checkbox', { name: /^Chain Daily/ })).not.toBeChecked();
+  });
+
   it('removes one value with its chip', async () => {
     changeNewsFilter({ coinIds: ['bitcoin', 'solana'] });
     await renderApp();

@@ -59,6 +59,17 @@ describe('whale feed', () => {
     expect(getLastQuery()).toEqual({ minUsd: '1000000' });
   });
 
+  it.each([
+    ["a transfer's value", '€67.5M'],
+    ['the net exchange flow', '€218.7M'],
+  ])('shows %s in the display currency', async (_description, expectedText) => {
+    setTransfers([DEPOSIT]);
+
+    await renderApp({ path: 'whales', user: buildPremiumUser({ displayCurrency: 'EUR' }) });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('combines the selected filters', async () => {
     await openFeed();
 

@@ -6,8 +6,8 @@ import { ExpandButton } from '@/components/intelligence/ExpandButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/app/useDisclosure';
+import { useDisplayCurrency } from '@/hooks/market/useDisplayCurrency';
 import type { AssetFlow } from '@/services/api/schema';
-import { formatMoney } from '@/utils/format-money';
 import { AssetLogo } from './AssetLogo';
 import { FlowBar } from './FlowBar';
 import { NetFlow } from './NetFlow';
@@ -25,9 +25,10 @@ export function AssetFlows({ flows }: { flows: AssetFlow[] }): ReactNode {
 
 function AssetFlowRow({ flow }: { flow: AssetFlow }): ReactNode {
   const { t } = useTranslation('whales');
+  const { formatUsd } = useDisplayCurrency();
   const amounts = t('flow.amounts', {
-    inflow: formatMoney(flow.inflowUsd, 'USD', { precision: 'compact' }),
-    outflow: formatMoney(flow.outflowUsd, 'USD', { precision: 'compact' }),
+    inflow: formatUsd(flow.inflowUsd, { precision: 'compact' }),
+    outflow: formatUsd(flow.outflowUsd, { precision: 'compact' }),
   });
   return (
     <Row accessible gap="sm" style={styles.row}>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Definition } from '@/components/intelligence/Definition';
 import { InfoCard } from '@/components/intelligence/InfoCard';
-import { Amount } from '@/components/ui/Amount';
+import { UsdAmount } from '@/components/market/UsdAmount';
 import { ListCard } from '@/components/ui/ListCard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
@@ -48,10 +48,10 @@ function FlowSummary({ flow }: { flow: ExchangeFlow }): ReactNode {
     <>
       <StatRow>
         <Stat label={t('flow.inflow')}>
-          <Amount value={flow.inflowUsd} currency="USD" precision="compact" font="monoBold" />
+          <UsdAmount value={flow.inflowUsd} precision="compact" font="monoBold" />
         </Stat>
         <Stat label={t('flow.outflow')}>
-          <Amount value={flow.outflowUsd} currency="USD" precision="compact" font="monoBold" />
+          <UsdAmount value={flow.outflowUsd} precision="compact" font="monoBold" />
         </Stat>
         <Stat label={t('flow.net')}>
           <NetFlow netUsd={flow.netUsd} />

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount } from '@/components/ui/Amount';
+import { UsdAmount } from '@/components/market/UsdAmount';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { FLOW_COLORS } from './FlowBar';
@@ -13,7 +13,7 @@ export function NetFlow({ netUsd }: { netUsd: string }): ReactNode {
   const direction = net.gt(0) ? 'inflow' : 'outflow';
   return (
     <Row gap="xxs">
-      <Amount value={net.abs()} currency="USD" precision="compact" font="monoBold" />
+      <UsdAmount value={net.abs()} precision="compact" font="monoBold" />
       {!net.eq(0) && (
         <Text font="semibold" color={FLOW_COLORS[direction]}>
           {t(`flow.suffix.${direction}`)}

@@ -7,9 +7,9 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { formatExactAmount, formatRoundedAmount, formatVolumeShare } from '@/domain/whale';
 import { useServerNow } from '@/hooks/app/useServerClock';
+import { useDisplayCurrency } from '@/hooks/market/useDisplayCurrency';
 import type { WhaleTransferDetail } from '@/services/api/schema';
 import { formatDayAndTime } from '@/utils/format-date';
-import { formatMoney } from '@/utils/format-money';
 import { AssetLogo } from './AssetLogo';
 import { DirectionBadge } from './DirectionBadge';
 import { formatParty } from './format-party';
@@ -17,12 +17,13 @@ import { TransactionHashRow } from './TransactionHashRow';
 
 export function TransferDetails({ transfer }: { transfer: WhaleTransferDetail }): ReactNode {
   const { t } = useTranslation('whales');
+  const { formatUsd } = useDisplayCurrency();
   const now = useServerNow();
   const { asset, fromLabel, toLabel } = transfer;
   const roundedQuantity = t('quantity', { amount: formatRoundedAmount(transfer.amount), asset });
   const exactQuantity = t('quantity', { amount: formatExactAmount(transfer.amount), asset });
   const subtitle = t('detail.subtitle', {
-    value: formatMoney(transfer.usdValue, 'USD', { precision: 'compact' }),
+    value: formatUsd(transfer.usdValue, { precision: 'compact' }),
     chain: t(`chain.${transfer.chain}`),
   });
   return (

@@ -3,16 +3,16 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Amount } from '@/components/ui/Amount';
+import { UsdAmount } from '@/components/market/UsdAmount';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatRoundedAmount, isNonExchangeLabel } from '@/domain/whale';
 import { useServerNow } from '@/hooks/app/useServerClock';
+import { useDisplayCurrency } from '@/hooks/market/useDisplayCurrency';
 import type { WhaleTransfer } from '@/services/api/schema';
 import { formatAge, formatDayAndTime } from '@/utils/format-date';
-import { formatMoney } from '@/utils/format-money';
 import { AssetLogo } from './AssetLogo';
 import { BlurredPlaceholder } from './BlurredPlaceholder';
 import { formatParty } from './format-party';
@@ -31,6 +31,7 @@ export const WhaleRow = memo(function WhaleRow({
   timeLabel,
 }: WhaleRowProps): ReactNode {
   const { t } = useTranslation('whales');
+  const { formatUsd } = useDisplayCurrency();
   const now = useServerNow();
   const { asset, amount, usdValue, fromLabel, toLabel } = transfer;
   const chain = t(`chain.${transfer.chain}`);
@@ -40,7 +41,7 @@ export const WhaleRow = memo(function WhaleRow({
     : t('quantity', { amount: formatRoundedAmount(amount), asset });
   const label = t('row.label', {
     quantity,
-    value: isRedacted ? t('row.redacted') : formatMoney(usdValue, 'USD', { precision: 'compact' }),
+    value: isRedacted ? t('row.redacted') : formatUsd(usdValue, { precision: 'compact' }),
     from: formatParty(fromLabel, 'long'),
     to: formatParty(toLabel, 'long'),
     chain,
@@ -60,7 +61,7 @@ export const WhaleRow = memo(function WhaleRow({
             {isRedacted ? (
               <BlurredPlaceholder text="$00.0M" />
             ) : (
-              <Amount value={usdValue} currency="USD" precision="compact" font="monoBold" />
+              <UsdAmount value={usdValue} precision="compact" font="monoBold" />
             )}
           </Row>
           <Row wraps justify="space-between">

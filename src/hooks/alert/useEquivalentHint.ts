@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDisplayCurrency } from '@/hooks/market/useDisplayCurrency';
-import { formatMoney, type MoneyFormat } from '@/utils/format-money';
+import { type MoneyFormat } from '@/utils/format-money';
 
 /** States a USD threshold in the display currency. Returns undefined when that is USD. */
 export function useEquivalentHint(
@@ -8,10 +8,9 @@ export function useEquivalentHint(
   precision: MoneyFormat['precision'],
 ): string | undefined {
   const { t } = useTranslation('alerts');
-  const { currency, convertUsd } = useDisplayCurrency();
+  const { currency, formatUsd } = useDisplayCurrency();
   if (thresholdUsd === null || currency === 'USD') {
     return undefined;
   }
-  const amount = formatMoney(convertUsd(thresholdUsd), currency, { precision });
-  return t('form.equivalent', { amount });
+  return t('form.equivalent', { amount: formatUsd(thresholdUsd, { precision }) });
 }

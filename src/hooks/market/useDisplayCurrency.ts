@@ -5,6 +5,7 @@ import type { RateTable } from '@/domain/currency';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import type { FiatCurrency, FiatRate } from '@/services/api/schema';
 import { usePreferencesStore } from '@/stores/preferences-store';
+import { formatMoney, type MoneyFormat } from '@/utils/format-money';
 
 const RATES_STALE_TIME_MS = 15 * 60 * 1000;
 const USD_ONLY: FiatRate[] = [{ currency: 'USD', unitsPerUsd: '1' }];
@@ -13,6 +14,8 @@ export interface DisplayCurrency {
   /** The chosen currency, or USD while its rate is unknown. */
   currency: FiatCurrency;
   convertUsd: (amountUsd: BigSource) => Big;
+  /** Formats a USD amount in `currency`. */
+  formatUsd: (amountUsd: BigSource, format?: MoneyFormat) => string;
   rates: RateTable;
   availableCurrencies: FiatCurrency[];
 }
@@ -38,9 +41,12 @@ export function useDisplayCurrency(): DisplayCurrency {
       fiatRates.map((rate) => [rate.currency, rate.unitsPerUsd]),
     );
     const chosenRate = rates[chosenCurrency];
+    const currency = chosenRate === undefined ? 'USD' : chosenCurrency;
+    const convertUsd = (amountUsd: BigSource): Big => Big(amountUsd).times(chosenRate ?? 1);
     return {
-      currency: chosenRate === undefined ? 'USD' : chosenCurrency,
-      convertUsd: (amountUsd) => Big(amountUsd).times(chosenRate ?? 1),
+      currency,
+      convertUsd,
+      formatUsd: (amountUsd, format) => formatMoney(convertUsd(amountUsd), currency, format),
       rates,
       availableCurrencies: fiatRates.map((rate) => rate.currency),
     };

@@ -6,7 +6,7 @@ import { Divider } from '@/components/ui/Divider';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { toggleValue } from '@/domain/news-filter';
+import { MAX_SOURCE_COUNT, toggleValue } from '@/domain/news-filter';
 import { useSourceNames } from '@/hooks/news/useSourceNames';
 import type { FilterControlProps } from './filter-control-props';
 
@@ -32,17 +32,35 @@ export function SourceOptions({ filter, onChange }: FilterControlProps): ReactNo
       <QueryContent isCompact query={sourceNames} skeleton={skeleton}>
         {(names) =>
           names.map((name) => (
-            <OptionRow
-              key={name}
-              role="checkbox"
-              label={name}
-              isSelected={filter.sources.includes(name)}
-              onPress={() => onChange({ sources: toggleValue(filter.sources, name) })}
-            />
+            <SourceOption key={name} name={name} filter={filter} onChange={onChange} />
           ))
         }
       </QueryContent>
     </View>
+  );
+}
+
+function SourceOption({
+  name,
+  filter,
+  onChange,
+}: FilterControlProps & { name: string }): ReactNode {
+  const { t } = useTranslation('news');
+  const isSelected = filter.sources.includes(name);
+  const exceedsLimit = !isSelected && filter.sources.length >= MAX_SOURCE_COUNT;
+  const toggleSource = (): void => {
+    if (!exceedsLimit) {
+      onChange({ sources: toggleValue(filter.sources, name) });
+    }
+  };
+  return (
+    <OptionRow
+      role="checkbox"
+      label={name}
+      detail={exceedsLimit ? t('filter.sourceLimit', { max: MAX_SOURCE_COUNT }) : undefined}
+      isSelected={isSelected}
+      onPress={toggleSource}
+    />
   );
 }
 
