@@ -6,7 +6,7 @@ import type { RequestBody, ResponseBody, Route } from '@/services/api/routes';
 import type { ErrorBody } from '@/services/api/schema';
 import { createDefaultResponses } from './default-responses';
 
-export interface ReceivedRequest<R extends Route = Route> {
+interface ReceivedRequest<R extends Route = Route> {
   method: string;
   path: string;
   query: Record<string, string>;

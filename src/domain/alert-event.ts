@@ -1,12 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
 import type { AlertEvent } from '@/services/api/schema';
-
-/** ISO 8601 timestamps. */
-interface Period {
-  from: string;
-  to: string;
-}
+import type { Period } from './period';
 
 /** The chart covers the whole window of a percent move. */
 export function getChartPeriod({ firedAt, windowHours }: AlertEvent): Period {

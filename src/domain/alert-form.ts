@@ -11,13 +11,17 @@ import type {
 import { formatDecimalInput, parseDecimalInput, type ParsedDecimal } from '@/utils/decimal-input';
 import { formatMoney } from '@/utils/format-money';
 import { type AlertCondition, hasWhaleData } from './alert';
+import {
+  hasTooManyDecimalPlaces,
+  hasTooManyIntegerDigits,
+  MAX_DECIMAL_PLACES,
+  MAX_INTEGER_DIGITS,
+} from './decimal-limits';
 
 export const DEFAULT_COIN_ID = 'bitcoin';
 
 const DEFAULT_WINDOW_HOURS = 24;
 const MAX_WINDOW_HOURS = 168;
-const MAX_INTEGER_DIGITS = 15;
-const MAX_DECIMAL_PLACES = 18;
 const MIN_WHALE_THRESHOLD_USD = 500_000;
 const PRESET_SIGNIFICANT_DIGITS = 4;
 
@@ -161,10 +165,10 @@ function findThresholdError(values: AlertFormValues): string | null {
   if (type === 'pct_move' && operator === 'below' && value.gte(100)) {
     return t('validation.fallTooLarge', { ns: 'alerts' });
   }
-  if (value.gte(Big(10).pow(MAX_INTEGER_DIGITS))) {
+  if (hasTooManyIntegerDigits(value)) {
     return t('validation.tooManyDigits', { ns: 'alerts', count: MAX_INTEGER_DIGITS });
   }
-  if (!value.round(MAX_DECIMAL_PLACES).eq(value)) {
+  if (hasTooManyDecimalPlaces(value, MAX_DECIMAL_PLACES)) {
     return t('validation.tooManyDecimalPlaces', { ns: 'alerts', count: MAX_DECIMAL_PLACES });
   }
   return null;

@@ -3,7 +3,13 @@ import { t } from 'i18next';
 import type { AlertEvent, AlertRepeat, AlertType } from '@/services/api/schema';
 import { formatDuration } from '@/utils/format-date';
 import { formatMoney } from '@/utils/format-money';
-import { formatDecimal, formatPercent, formatQuantity, MISSING_VALUE } from '@/utils/format-number';
+import {
+  formatDecimal,
+  formatPercent,
+  formatQuantity,
+  formatSentimentScore,
+  MISSING_VALUE,
+} from '@/utils/format-number';
 import { type AlertCondition, isLevelTriggered } from './alert';
 
 const HOURS_PER_DAY = 24;
@@ -17,7 +23,7 @@ export function formatAlertValue(type: AlertType, value: BigSource): string {
     case 'pct_move':
       return formatPercent(value, { showsPlus: true });
     case 'coin_sentiment':
-      return formatDecimal(value, { min: 2, max: 2 }, { showsPlus: true });
+      return formatSentimentScore(value);
     case 'whale':
       return formatMoney(value, 'USD', { precision: 'compact' });
     default:

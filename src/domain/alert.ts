@@ -1,6 +1,8 @@
 import Big, { type BigSource } from 'big.js';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { Alert, AlertType } from '@/services/api/schema';
 import { type ChartPoint, findNearestPoint } from './chart';
+import { ASSET_COIN_IDS } from './whale-feed';
 
 export const ALERT_TYPES: readonly AlertType[] = [
   'price_level',
@@ -12,11 +14,10 @@ export const ALERT_TYPES: readonly AlertType[] = [
 ];
 
 /** The coins whose transfers the server tracks. */
-export const WHALE_COIN_IDS = ['bitcoin', 'ethereum', 'tether', 'usd-coin', 'dai'];
+export const WHALE_COIN_IDS = Object.values(ASSET_COIN_IDS);
 export const MIN_SENTIMENT_STORY_COUNT = 3;
 
-const HOUR_MS = 3_600_000;
-const MAX_WINDOW_START_GAP_MS = 2 * HOUR_MS;
+const MAX_WINDOW_START_GAP_MS = 2 * millisecondsInHour;
 
 export type AlertCondition = Pick<Alert, 'type' | 'operator' | 'threshold' | 'windowHours'>;
 
@@ -69,7 +70,7 @@ export function findWindowStartPrice(
   windowHours: number,
   now: number,
 ): number | null {
-  const startTime = now - windowHours * HOUR_MS;
+  const startTime = now - windowHours * millisecondsInHour;
   const nearbyPoints = points.filter(
     (point) => Math.abs(point.time - startTime) <= MAX_WINDOW_START_GAP_MS,
   );

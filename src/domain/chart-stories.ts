@@ -1,12 +1,13 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { ChartRange, Story } from '@/services/api/schema';
+import type { Period } from './period';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const RANGE_DAY_COUNTS: Record<ChartRange, number> = { '1D': 1, '7D': 7, '30D': 30, '1Y': 365 };
 const PERIOD_COUNT = 6;
 
 /** Splits the range that ends at `now` into periods that do not overlap, the oldest first. */
-export function splitChartRange(range: ChartRange, now: number): { from: string; to: string }[] {
-  const periodMs = (RANGE_DAY_COUNTS[range] * DAY_MS) / PERIOD_COUNT;
+export function splitChartRange(range: ChartRange, now: number): Period[] {
+  const periodMs = (RANGE_DAY_COUNTS[range] * millisecondsInDay) / PERIOD_COUNT;
   return Array.from({ length: PERIOD_COUNT }, (_, index) => {
     const startTime = now - (PERIOD_COUNT - index) * periodMs;
     return {

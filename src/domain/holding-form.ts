@@ -4,16 +4,24 @@ import { object, string, type StringSchema } from 'yup';
 import type { FiatCurrency } from '@/services/api/schema';
 import { toCalendarDate } from '@/utils/calendar-date';
 import { formatDecimalInput, parseDecimalInput } from '@/utils/decimal-input';
+import {
+  hasTooManyDecimalPlaces,
+  hasTooManyIntegerDigits,
+  MAX_DECIMAL_PLACES,
+  MAX_INTEGER_DIGITS,
+} from './decimal-limits';
 import type { HoldingFields } from './holding-writes';
 
 // The server enforces the same limits. The form checks them too, because it saves offline.
 export const MAX_HOLDING_COUNT = 2000;
 export const MAX_NOTE_LENGTH = 500;
 export const MIN_BUY_DATE = '1970-01-01';
-const MAX_INTEGER_DIGITS = 15;
 const DECIMAL_FIELD_RULES = {
   quantity: { maxDecimalPlaces: 8, isLargeEnough: (value: Big) => value.gt(0) },
-  avgBuyPrice: { maxDecimalPlaces: 18, isLargeEnough: (value: Big) => value.gte(0) },
+  avgBuyPrice: {
+    maxDecimalPlaces: MAX_DECIMAL_PLACES,
+    isLargeEnough: (value: Big) => value.gte(0),
+  },
 };
 
 const PREFILLED_PRICE_SIGNIFICANT_DIGITS = 8;
@@ -100,10 +108,10 @@ function getDecimalFieldError(name: DecimalFieldName, text: string): string | un
   if (!isLargeEnough(value)) {
     return t(`portfolio:errors.${name}.tooSmall`);
   }
-  if (!value.round(maxDecimalPlaces).eq(value)) {
+  if (hasTooManyDecimalPlaces(value, maxDecimalPlaces)) {
     return t('portfolio:errors.tooManyDecimalPlaces', { max: maxDecimalPlaces });
   }
-  if (value.gte(Big(10).pow(MAX_INTEGER_DIGITS))) {
+  if (hasTooManyIntegerDigits(value)) {
     return t('portfolio:errors.tooManyDigits', { max: MAX_INTEGER_DIGITS });
   }
   return undefined;

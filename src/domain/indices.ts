@@ -6,7 +6,7 @@ export const MAX_INDEX_VALUE = 100;
 const CYCLE_LENGTH = MAX_INDEX_VALUE + 1;
 
 /** `date` is a UTC day, like `2026-01-15`. */
-export interface IndexReading {
+interface IndexReading {
   date: string;
   value: number;
 }

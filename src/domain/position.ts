@@ -40,6 +40,10 @@ export function sumAmounts(amounts: Big[]): Big {
   return amounts.reduce((sum, amount) => sum.plus(amount), Big(0));
 }
 
+export function sumQuantities(purchases: Purchase[]): Big {
+  return sumAmounts(purchases.map((purchase) => Big(purchase.quantity)));
+}
+
 /** Returns null when any cost is unknown, because a sum without it would overstate the profit. */
 export function sumCosts(costs: (Big | null)[]): Big | null {
   return costs.every((cost) => cost !== null) ? sumAmounts(costs) : null;
@@ -58,7 +62,7 @@ export function calculateCostBasis(
     convertCurrency(cost, buyCurrency, currency, rates),
   );
   return {
-    quantity: sumAmounts(purchases.map((purchase) => Big(purchase.quantity))),
+    quantity: sumQuantities(purchases),
     cost: sumCosts(convertedCosts),
   };
 }

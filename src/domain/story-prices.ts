@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { StoryCoin, StoryCoinDetail } from '@/services/api/schema';
+import type { Period } from './period';
 
 const PERIOD_DURATIONS_MS = { '1h': millisecondsInHour, '24h': millisecondsInDay };
 const MAX_CHART_LEAD_HOURS = 6;
@@ -41,10 +42,7 @@ export function calculateHoldingChange(
 }
 
 /** Ends a day after publication. The lead grows in whole hours, to half of the story's age. */
-export function getStoryChartPeriod(
-  publishedAt: string,
-  storyAgeMs: number,
-): { from: string; to: string } {
+export function getStoryChartPeriod(publishedAt: string, storyAgeMs: number): Period {
   const publicationTime = Date.parse(publishedAt);
   const halfAgeHours = Math.floor(storyAgeMs / millisecondsInHour / 2);
   const leadHours = Math.min(Math.max(halfAgeHours, 1), MAX_CHART_LEAD_HOURS);

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { User } from '@/services/api/schema';
 
-export type SubscriptionStatus =
+type SubscriptionStatus =
   | { state: 'free' | 'active' }
   | { state: 'renewing' | 'awaitingRenewal' | 'cancelled' | 'lapsed'; expiresAt: string };
 

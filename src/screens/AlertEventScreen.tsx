@@ -12,13 +12,13 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { useIsSignedIn } from '@/hooks/account/useSession';
 import { useAlertEvent } from '@/hooks/alert/useAlertEvents';
 import type { ScreenProps } from '@/navigation/routes';
-import { hasErrorCode } from '@/services/api/api-error';
+import { isUnknownIdError } from '@/services/api/api-error';
 
 export function AlertEventScreen({ navigation, route }: ScreenProps<'AlertEvent'>): ReactNode {
   const { t } = useTranslation('alerts');
   const isSignedIn = useIsSignedIn();
   const query = useAlertEvent(route.params.eventId);
-  const isMissing = hasErrorCode(query.error, 'not_found', 'invalid_request');
+  const isMissing = isUnknownIdError(query.error);
   const openAlerts = (): void => navigation.popTo('Tabs', { screen: 'Alerts' });
 
   return (

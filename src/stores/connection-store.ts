@@ -23,7 +23,7 @@ export function selectIsOffline(state: ConnectionState): boolean {
   return !state.isDeviceOnline || !state.isServerReachable;
 }
 
-/** A device that comes online gets the benefit of the doubt, so that failed calls are repeated. */
+/** A device that comes online assumes a reachable server, so that failed calls are repeated. */
 export function setDeviceOnline(isDeviceOnline: boolean): void {
   if (isDeviceOnline !== useConnectionStore.getState().isDeviceOnline) {
     useConnectionStore.setState({ isDeviceOnline, isServerReachable: isDeviceOnline });

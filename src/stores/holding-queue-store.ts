@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import type { HoldingWrite } from '@/domain/holding-writes';
 import type { ApiErrorCode } from '@/services/api/api-error';
+import { createSerialQueue } from '@/utils/serial-queue';
 import { registerStoreLoader } from './persisted-store';
 
 const KEY_PREFIX = 'holding-write:v1:';
@@ -24,6 +25,8 @@ interface HoldingQueueState {
  * has, so an operation that rejects leaves both as they were.
  */
 export const useHoldingQueueStore = create<HoldingQueueState>(() => ({ writes: [] }));
+
+const enqueueUpdate = createSerialQueue();
 
 registerStoreLoader(loadWrites);
 
@@ -93,17 +96,12 @@ function loadWrites(): Promise<void> {
   });
 }
 
-let previousUpdate = Promise.resolve();
-
 /** Runs one `update` at a time, in call order, so that each sees the result of the last. */
 function updateQueue(update: (writes: QueuedWrite[]) => Promise<QueuedWrite[]>): Promise<void> {
-  const result = previousUpdate.then(async () => {
+  return enqueueUpdate(async () => {
     const writes = await update(useHoldingQueueStore.getState().writes);
     useHoldingQueueStore.setState({ writes });
   });
-  // The caller handles the failure through `result`.
-  previousUpdate = result.catch(() => {});
-  return result;
 }
 
 async function readWrite(key: string): Promise<QueuedWrite> {

@@ -2,7 +2,7 @@ import type { PreferencesUpdate, SignInResult, User } from '@/services/api/schem
 import { createPersistedStore } from './persisted-store';
 
 /** The preferences that also work for guests. */
-export type DisplayPreferences = Pick<User, 'theme' | 'displayCurrency'>;
+type DisplayPreferences = Pick<User, 'theme' | 'displayCurrency'>;
 
 interface PreferencesState extends DisplayPreferences {
   areBalancesHidden: boolean;

@@ -35,7 +35,7 @@ export const darkColors = {
 };
 
 export type ColorName = keyof typeof darkColors;
-export type Colors = Record<ColorName, string>;
+type Colors = Record<ColorName, string>;
 
 export const lightColors: Colors = {
   canvas: '#F8FAFC',

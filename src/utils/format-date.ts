@@ -1,15 +1,15 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import { t } from 'i18next';
 import { deviceLanguageTag, deviceUses24HourClock } from './device-locale';
 
 /** An ISO 8601 timestamp, epoch milliseconds or a Date. */
-export type Instant = string | number | Date;
+type Instant = string | number | Date;
 
-const MINUTE_MS = 60_000;
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 
-export function formatTime(instant: Instant): string {
+function formatTime(instant: Instant): string {
   const hourOptions: Intl.DateTimeFormatOptions = deviceUses24HourClock
     ? { hour: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric' };
@@ -64,7 +64,7 @@ export function formatRecentTime(instant: Instant, now: number): string {
 
 /** Formats in the largest whole unit, like `58m`, `21h` or `3d`; at least `1m`. */
 export function formatDuration(durationMs: number): string {
-  const minutes = Math.max(1, Math.floor(durationMs / MINUTE_MS));
+  const minutes = Math.max(1, Math.floor(durationMs / millisecondsInMinute));
   if (minutes < 60) {
     return t('age.minutes', { count: minutes });
   }
@@ -76,5 +76,5 @@ export function formatDuration(durationMs: number): string {
 
 export function formatAge(instant: Instant, now: number): string {
   const ageMs = now - new Date(instant).getTime();
-  return ageMs < MINUTE_MS ? t('age.now') : formatDuration(ageMs);
+  return ageMs < millisecondsInMinute ? t('age.now') : formatDuration(ageMs);
 }

@@ -24,7 +24,7 @@ export interface MoneyFormat {
   showsPlus?: boolean;
 }
 
-export interface MoneyParts {
+interface MoneyParts {
   sign: string;
   symbol: string;
   magnitude: string;

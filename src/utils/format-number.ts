@@ -68,6 +68,11 @@ export function formatRatio(value: BigSource): string {
   return formatDecimal(value, { min: places, max: places });
 }
 
+/** Formats a score from −1 to 1, like `+0.62`. */
+export function formatSentimentScore(score: BigSource): string {
+  return formatDecimal(score, { min: 2, max: 2 }, { showsPlus: true });
+}
+
 export function formatPercent(
   percent: BigSource,
   { decimalPlaces = 2, showsPlus = false } = {},

@@ -13,7 +13,7 @@ import { getDirection } from '@/domain/price';
 import { useCoin } from '@/hooks/market/useCoins';
 import type { LeaderboardEntry } from '@/services/api/schema';
 import { directionColors } from '@/styles/tokens';
-import { formatDecimal, MISSING_VALUE } from '@/utils/format-number';
+import { formatSentimentScore, MISSING_VALUE } from '@/utils/format-number';
 import { MeterBar } from './MeterBar';
 
 export const LeaderboardRow = memo(function LeaderboardRow({
@@ -27,7 +27,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({
   const logoPath = useCoin(coinId)?.logoPath ?? null;
 
   const score = Big(meanScore ?? 0).round(2);
-  const scoreText = formatDecimal(score, { min: 2, max: 2 }, { showsPlus: true });
+  const scoreText = formatSentimentScore(score);
   const scoreColor = isLowData ? 'textMuted' : directionColors[getDirection(score)];
   const stories = t('leaderboard.storyCount', { count: storyCount });
   const status = getEntryStatus(entry);

@@ -5,14 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonPair } from '@/components/ui/ButtonPair';
 import { useSignedInAction } from '@/hooks/account/useSignedInAction';
+import { useAddHolding } from '@/hooks/portfolio/useAddHolding';
 
 export function CoinActions({ coinId }: { coinId: string }): ReactNode {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
-  const addHolding = useSignedInAction(
-    () => navigation.navigate('HoldingForm', { coinId }),
-    () => ({ reason: 'holding' }),
-  );
+  const addHolding = useAddHolding(coinId);
   const createAlert = useSignedInAction(
     () => navigation.navigate('AlertForm', { coinId }),
     () => ({ reason: 'alert' }),

@@ -16,11 +16,11 @@ import { getSentimentSide } from '@/domain/story';
 import { useIsNarrowWindow } from '@/hooks/app/useIsNarrowWindow';
 import { useCoinSentiment } from '@/hooks/market/useCoinSentiment';
 import { useLiveCoin } from '@/hooks/market/useLiveCoin';
+import { useAreBalancesHidden } from '@/hooks/portfolio/useAreBalancesHidden';
 import { useHeldQuantity } from '@/hooks/portfolio/useHoldings';
 import type { Coin } from '@/services/api/schema';
-import { usePreferencesStore } from '@/stores/preferences-store';
 import { tones } from '@/styles/tokens';
-import { formatDecimal, MISSING_VALUE } from '@/utils/format-number';
+import { formatSentimentScore, MISSING_VALUE } from '@/utils/format-number';
 import { UsdAmount } from './UsdAmount';
 
 export function CoinStats({ coin: polledCoin }: { coin: Coin }): ReactNode {
@@ -68,7 +68,7 @@ function SentimentScore({ coinId }: { coinId: string }): ReactNode {
   if (!sentiment || sentiment.meanScore === null || sentiment.label === null) {
     return <Text color="textMuted">{MISSING_VALUE}</Text>;
   }
-  const score = formatDecimal(sentiment.meanScore, { min: 2, max: 2 }, { showsPlus: true });
+  const score = formatSentimentScore(sentiment.meanScore);
   if (sentiment.isLowData) {
     return (
       <Row gap="xxs">
@@ -94,7 +94,7 @@ function PositionStat({ coin }: { coin: Coin }): ReactNode {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
   const quantity = useHeldQuantity(coin.id);
-  const areBalancesHidden = usePreferencesStore((state) => state.areBalancesHidden);
+  const areBalancesHidden = useAreBalancesHidden();
   if (quantity === null) {
     return (
       <Stat label={t('detail.position')}>

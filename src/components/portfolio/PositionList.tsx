@@ -16,13 +16,13 @@ export function PositionList({ holdings }: { holdings: LocalHolding[] }): ReactN
   const coinsById = useMemo(() => new Map(coins.map((coin) => [coin.id, coin])), [coins]);
 
   // While the screen is in view, rows keep the order of these prices, so none moves under a finger.
-  const [sortCoins, setSortCoins] = useState(coins);
-  if (sortCoins !== coins && (!isFocused || sortCoins.length !== coins.length)) {
-    setSortCoins(coins);
+  const [coinsForSorting, setCoinsForSorting] = useState(coins);
+  if (coinsForSorting !== coins && (!isFocused || coinsForSorting.length !== coins.length)) {
+    setCoinsForSorting(coins);
   }
   const sortedPositions = useMemo(
-    () => sortPositionsByValue(positions, sortCoins),
-    [positions, sortCoins],
+    () => sortPositionsByValue(positions, coinsForSorting),
+    [positions, coinsForSorting],
   );
 
   return (

@@ -6,7 +6,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Sheet } from '@/components/ui/Sheet';
 import { toPartialDetail } from '@/domain/whale';
 import { useWhaleTransferDetail } from '@/hooks/whale/useWhaleTransferDetail';
-import { hasErrorCode } from '@/services/api/api-error';
+import { hasErrorCode, isUnknownIdError } from '@/services/api/api-error';
 import type { WhaleTransfer } from '@/services/api/schema';
 import { TransferActions } from './TransferActions';
 import { TransferDetails } from './TransferDetails';
@@ -57,7 +57,7 @@ function SheetContent({ transferId, listedTransfer, onClose }: SheetContentProps
   if (hasErrorCode(query.error, 'premium_required')) {
     return <WhalePremiumPrompt />;
   }
-  if (hasErrorCode(query.error, 'not_found', 'invalid_request')) {
+  if (isUnknownIdError(query.error)) {
     return (
       <EmptyState
         icon={SearchX}

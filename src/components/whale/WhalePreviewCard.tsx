@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import Radar from 'lucide-react-native/icons/radar';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
+import { useFrozenWhileTouched } from '@/hooks/app/useFrozenWhileTouched';
 import { PREVIEW_TRANSFER_COUNT } from '@/hooks/whale/useWhalePreview';
 import type { WhaleTransfer } from '@/services/api/schema';
 import { WhaleRow } from './WhaleRow';
@@ -41,7 +42,7 @@ interface PreviewRowsProps {
 /** Keeps its rows unchanged during a touch. */
 function PreviewRows({ transfers, onPress }: PreviewRowsProps): ReactNode {
   const { t } = useTranslation('whales');
-  const [touchedTransfers, setTouchedTransfers] = useState<WhaleTransfer[] | null>(null);
+  const { value: shownTransfers, touchHandlers } = useFrozenWhileTouched(transfers);
   if (transfers.length === 0) {
     return (
       <Card>
@@ -50,13 +51,9 @@ function PreviewRows({ transfers, onPress }: PreviewRowsProps): ReactNode {
     );
   }
   return (
-    <View
-      onTouchStart={() => setTouchedTransfers(transfers)}
-      onTouchEnd={() => setTouchedTransfers(null)}
-      onTouchCancel={() => setTouchedTransfers(null)}
-    >
+    <View {...touchHandlers}>
       <ListCard>
-        {(touchedTransfers ?? transfers).map((transfer) => (
+        {shownTransfers.map((transfer) => (
           <WhaleRow key={transfer.id} transfer={transfer} onPress={onPress} />
         ))}
       </ListCard>

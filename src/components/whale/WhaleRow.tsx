@@ -12,6 +12,7 @@ import { formatRoundedAmount, isNonExchangeLabel } from '@/domain/whale';
 import { useServerNow } from '@/hooks/app/useServerClock';
 import { useDisplayCurrency } from '@/hooks/market/useDisplayCurrency';
 import type { WhaleTransfer } from '@/services/api/schema';
+import type { ColorName } from '@/styles/tokens';
 import { formatAge, formatDayAndTime } from '@/utils/format-date';
 import { AssetLogo } from './AssetLogo';
 import { BlurredPlaceholder } from './BlurredPlaceholder';
@@ -81,18 +82,23 @@ export const WhaleRow = memo(function WhaleRow({
 });
 
 function Party({ label }: { label: string }): ReactNode {
-  const isExchange = !isNonExchangeLabel(label);
-  const nonExchangeColor = label === 'unknown' ? 'textMuted' : 'accent';
   return (
     <Text
       size="xs"
       font={label === 'unknown' ? 'regular' : 'semibold'}
-      color={isExchange ? 'text' : nonExchangeColor}
+      color={getPartyColor(label)}
       numberOfLines={1}
     >
       {formatParty(label, 'short')}
     </Text>
   );
+}
+
+function getPartyColor(label: string): ColorName {
+  if (label === 'unknown') {
+    return 'textMuted';
+  }
+  return isNonExchangeLabel(label) ? 'accent' : 'text';
 }
 
 const styles = StyleSheet.create((theme) => ({

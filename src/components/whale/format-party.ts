@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { isNonExchangeLabel } from '@/domain/whale';
 
-/** Words a transfer's `fromLabel` or `toLabel` for the user. */
+/** Translates a transfer's `fromLabel` or `toLabel`, unless it is an exchange's name. */
 export function formatParty(label: string, length: 'short' | 'long'): string {
   return isNonExchangeLabel(label) ? t(`party.${length}.${label}`, { ns: 'whales' }) : label;
 }

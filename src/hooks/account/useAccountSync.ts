@@ -47,6 +47,6 @@ function useSyncTask({ key, run, isEnabled = true, isPeriodic = false }: SyncTas
     enabled: isEnabled,
     staleTime: 0,
     gcTime: 0,
-    refetchInterval: ({ state }) => (isPeriodic || state.error !== null) && SYNC_INTERVAL_MS,
+    refetchInterval: ({ state }) => (isPeriodic || state.error !== null ? SYNC_INTERVAL_MS : false),
   });
 }

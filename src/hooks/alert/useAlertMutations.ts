@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useUserQueryKey } from '@/hooks/account/useSession';
 import { useRuntime } from '@/hooks/app/useRuntime';
-import { hasErrorCode } from '@/services/api/api-error';
+import { ignoreErrorCodes } from '@/services/api/api-error';
 import type { Alert, AlertInput, AlertList, AlertStateInput } from '@/services/api/schema';
 
 export interface AlertStateChange extends AlertStateInput {
@@ -32,15 +32,8 @@ export function useChangeAlertState(): UseMutationResult<Alert, Error, AlertStat
 /** Deleting an alert that no longer exists succeeds. */
 export function useDeleteAlert(alertId: string): () => Promise<void> {
   const { api } = useRuntime();
-  const deleteAlert = async (): Promise<void> => {
-    try {
-      await api.request('DELETE /alerts/{id}', { path: { id: alertId } });
-    } catch (error) {
-      if (!hasErrorCode(error, 'not_found')) {
-        throw error;
-      }
-    }
-  };
+  const deleteAlert = (): Promise<void> =>
+    ignoreErrorCodes(api.request('DELETE /alerts/{id}', { path: { id: alertId } }), 'not_found');
   return useAlertMutation<void, void>(deleteAlert, (alerts) =>
     alerts.filter((alert) => alert.id !== alertId),
   ).mutateAsync;

@@ -6,7 +6,7 @@ type TouchHandlers = Pick<
   'onTouchStart' | 'onTouchEnd' | 'onTouchCancel' | 'onScrollBeginDrag' | 'onScrollEndDrag'
 >;
 
-/** Defers changes of `latestValue` while a finger is on the list that gets `touchHandlers`. */
+/** Defers changes of `latestValue` while a finger is on the view that gets `touchHandlers`. */
 export function useFrozenWhileTouched<Value>(latestValue: Value): {
   value: Value;
   touchHandlers: TouchHandlers;

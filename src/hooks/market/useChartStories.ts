@@ -1,11 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { findTopStory, splitChartRange } from '@/domain/chart-stories';
 import { usePlanQueryKey } from '@/hooks/account/useSession';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import type { ChartRange, Story } from '@/services/api/schema';
 import { getServerNow } from '@/stores/connection-store';
 
-const STALE_TIME_MS = 5 * 60 * 1000;
+const STALE_TIME_MS = 5 * millisecondsInMinute;
 
 /**
  * The top story of each period of the range. The newest stories of a much-covered coin would all

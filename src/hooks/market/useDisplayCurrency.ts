@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import Big, { type BigSource } from 'big.js';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 import type { RateTable } from '@/domain/currency';
 import { useRuntime } from '@/hooks/app/useRuntime';
@@ -7,10 +8,10 @@ import type { FiatCurrency, FiatRate } from '@/services/api/schema';
 import { usePreferencesStore } from '@/stores/preferences-store';
 import { formatMoney, type MoneyFormat } from '@/utils/format-money';
 
-const RATES_STALE_TIME_MS = 15 * 60 * 1000;
+const RATES_STALE_TIME_MS = 15 * millisecondsInMinute;
 const USD_ONLY: FiatRate[] = [{ currency: 'USD', unitsPerUsd: '1' }];
 
-export interface DisplayCurrency {
+interface DisplayCurrency {
   /** The chosen currency, or USD while its rate is unknown. */
   currency: FiatCurrency;
   convertUsd: (amountUsd: BigSource) => Big;

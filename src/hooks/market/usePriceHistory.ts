@@ -1,12 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ChartPoint } from '@/domain/chart';
+import type { Period } from '@/domain/period';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import type { ChartRange, PriceHistory } from '@/services/api/schema';
 
 const REFETCH_INTERVAL_MS = { backfilling: 2000, complete: 60_000 };
 
-/** A range that ends now, or the period between two ISO timestamps. */
-export type HistoryPeriod = { range: ChartRange } | { from: string; to: string };
+/** A range that ends now, or a fixed period. */
+type HistoryPeriod = { range: ChartRange } | Period;
 
 interface PriceSeries {
   /** Prices in USD. */

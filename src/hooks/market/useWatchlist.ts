@@ -12,7 +12,7 @@ import { applyWatchChange, findWatchItem, type WatchChange } from '@/domain/watc
 import { useIsSignedIn, useUserQueryKey } from '@/hooks/account/useSession';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import type { ApiClient } from '@/services/api/api-client';
-import { getErrorMessage, hasErrorCode } from '@/services/api/api-error';
+import { getErrorMessage, ignoreErrorCodes } from '@/services/api/api-error';
 import type { WatchItem, WatchItemInput } from '@/services/api/schema';
 import { showSnackbar } from '@/stores/snackbar-store';
 
@@ -92,13 +92,8 @@ async function saveChange(
   if (confirmedItem === undefined) {
     return null;
   }
-  try {
-    await api.request('DELETE /watch/{id}', { path: { id: confirmedItem.id } });
-  } catch (error) {
-    // With not_found, another device has already removed the item.
-    if (!hasErrorCode(error, 'not_found')) {
-      throw error;
-    }
-  }
+  const deletion = api.request('DELETE /watch/{id}', { path: { id: confirmedItem.id } });
+  // With not_found, another device has already removed the item.
+  await ignoreErrorCodes(deletion, 'not_found');
   return { item: confirmedItem, isWatched };
 }

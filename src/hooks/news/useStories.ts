@@ -5,7 +5,7 @@ import type { RequestOptions } from '@/services/api/routes';
 import type { Story } from '@/services/api/schema';
 
 /** Lists, such as `coinIds`, are comma-separated. */
-export type StoryQuery = NonNullable<RequestOptions<'GET /stories'>['query']>;
+type StoryQuery = NonNullable<RequestOptions<'GET /stories'>['query']>;
 
 /** The stories that match `query`, newest first. */
 export function useStories(query: StoryQuery): PagedQuery<Story> {

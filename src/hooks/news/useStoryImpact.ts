@@ -12,6 +12,8 @@ export function useStoryImpact(storyId: string): UseQueryResult<StoryImpact> {
     queryKey: usePlanQueryKey('story-impact', storyId),
     queryFn: () => api.request('GET /stories/{id}/impact', { path: { id: storyId } }),
     refetchInterval: ({ state }) =>
-      state.status === 'success' && state.data?.status === 'pending' && PENDING_POLL_INTERVAL_MS,
+      state.status === 'success' && state.data?.status === 'pending'
+        ? PENDING_POLL_INTERVAL_MS
+        : false,
   });
 }

@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import Big from 'big.js';
+import type Big from 'big.js';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { getLocalHoldings, type HoldingFields, type LocalHolding } from '@/domain/holding-writes';
+import { sumQuantities } from '@/domain/position';
 import { useUserId } from '@/hooks/account/useSession';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import { getHoldingsQueryKey } from '@/services/holdings/holding-queries';
@@ -47,11 +48,5 @@ export function useHeldCoinIds(): string[] {
 /** Returns null when the user holds none of the coin. */
 export function useHeldQuantity(coinId: string): Big | null {
   const holdings = useCoinHoldings(coinId);
-  return useMemo(
-    () =>
-      holdings.length === 0
-        ? null
-        : holdings.reduce((sum, holding) => sum.plus(holding.quantity), Big(0)),
-    [holdings],
-  );
+  return useMemo(() => (holdings.length === 0 ? null : sumQuantities(holdings)), [holdings]);
 }

@@ -1,11 +1,12 @@
 import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { millisecondsInDay } from 'date-fns/constants';
 import { isSessionUser } from '@/stores/session-store';
 import { ApiError, hasErrorCode } from '../api/api-error';
 import { StoreUnavailableError } from '../billing/billing';
 import type { CrashReporter } from '../crash-reporter/crash-reporter';
 
 const STALE_TIME_MS = 30_000;
-const UNUSED_QUERY_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const UNUSED_QUERY_LIFETIME_MS = millisecondsInDay;
 
 /** The prefix of the queries that sync the account. Invalidating it reruns them. */
 export const ACCOUNT_SYNC_KEY = ['account-sync'];

@@ -1,6 +1,6 @@
+import { ignoreErrorCodes } from '@/services/api/api-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 import type { ApiClient } from '../api/api-client';
-import { hasErrorCode } from '../api/api-error';
 import type { TokenStore } from '../token-store/token-store';
 
 /** Keeps the token of each ended session until the server has revoked it, which stops its pushes. */
@@ -19,11 +19,8 @@ export class RevocationQueue {
   /** Rejects at the first failure, and keeps the tokens that are not revoked yet. */
   async revokeTokens(): Promise<void> {
     for (const token of await this.readTokens()) {
-      await this.api.request('DELETE /auth/session', { token }).catch((error: unknown) => {
-        if (!hasErrorCode(error, 'session_unknown', 'session_expired')) {
-          throw error;
-        }
-      });
+      const revocation = this.api.request('DELETE /auth/session', { token });
+      await ignoreErrorCodes(revocation, 'session_unknown', 'session_expired');
       await this.updateTokens((tokens) => tokens.filter((candidate) => candidate !== token));
     }
   }

@@ -6,7 +6,7 @@ import { Stat } from '@/components/ui/Stat';
 import { calculateHoldingChange, type StoryCoinPrices } from '@/domain/story-prices';
 import { useCoin } from '@/hooks/market/useCoins';
 import { useLiveCoin } from '@/hooks/market/useLiveCoin';
-import { usePreferencesStore } from '@/stores/preferences-store';
+import { useAreBalancesHidden } from '@/hooks/portfolio/useAreBalancesHidden';
 import { formatQuantity } from '@/utils/format-number';
 
 interface HoldingChangeStatProps {
@@ -21,7 +21,7 @@ export function HoldingChangeStat({
   storyAgeMs,
 }: HoldingChangeStatProps): ReactNode {
   const { t } = useTranslation('news');
-  const isMasked = usePreferencesStore((state) => state.areBalancesHidden);
+  const isMasked = useAreBalancesHidden();
   const coin = useLiveCoin(useCoin(prices.coinId));
   if (coin === undefined) {
     return null;

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { hasErrorCode } from '@/services/api/api-error';
+import { isUnknownIdError } from '@/services/api/api-error';
 
 interface StoryPlaceholderProps {
   error: Error | null;
@@ -20,8 +20,7 @@ export function StoryPlaceholder({ error, onRetry }: StoryPlaceholderProps): Rea
   const navigation = useNavigation();
   const openFeed = (): void => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Feed' }));
 
-  // A link with a malformed id gets `invalid_request`.
-  if (hasErrorCode(error, 'not_found', 'invalid_request')) {
+  if (isUnknownIdError(error)) {
     return (
       <EmptyState
         icon={Newspaper}

@@ -65,12 +65,14 @@ export function TickerStrip(): ReactNode {
 function DelayedTag({ coins }: { coins: Coin[] }): ReactNode {
   const updateTimes = useLiveCoins(coins).map((coin) => coin.updatedAt);
   const [oldestUpdateTime] = updateTimes.sort();
+  const isDelayed = useIsPriceDelayed(oldestUpdateTime);
+  if (!isDelayed) {
+    return null;
+  }
   return (
-    useIsPriceDelayed(oldestUpdateTime) && (
-      <View style={styles.delayedTag}>
-        <PriceStatusBadge isDelayed />
-      </View>
-    )
+    <View style={styles.delayedTag}>
+      <PriceStatusBadge isDelayed />
+    </View>
   );
 }
 
