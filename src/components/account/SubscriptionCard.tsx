@@ -3,13 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { IconCircle } from '@/components/ui/IconCircle';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { IconMessage } from '@/components/ui/IconMessage';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePlanDescription } from '@/hooks/premium/usePlanDescription';
 import type { User } from '@/services/api/schema';
@@ -25,21 +21,15 @@ export function SubscriptionCard({ user }: { user: User }): ReactNode {
       onPress={() => navigation.navigate('Paywall', { reason: 'account' })}
     >
       <Card>
-        <Row gap="sm">
-          <IconCircle icon={Crown} tone={user.isPremium ? 'accent' : 'neutral'} />
-          <View style={styles.texts}>
-            <Text font="semibold">{name}</Text>
-            <Text size="xs" color="textMuted">
-              {detail}
-            </Text>
-          </View>
+        <IconMessage
+          icon={Crown}
+          tone={user.isPremium ? 'accent' : 'neutral'}
+          title={name}
+          message={detail}
+        >
           <Icon icon={ChevronRight} size={18} color="textMuted" />
-        </Row>
+        </IconMessage>
       </Card>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  texts: { flex: 1 },
-});

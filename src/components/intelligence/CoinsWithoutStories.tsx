@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExpandButton } from '@/components/ui/ExpandButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { useDisclosure } from '@/hooks/app/useDisclosure';
 import type { LeaderboardEntry } from '@/services/api/schema';
-import { ExpandButton } from './ExpandButton';
 import { LeaderboardRow } from './LeaderboardRow';
 
 export function CoinsWithoutStories({ entries }: { entries: LeaderboardEntry[] }): ReactNode {

@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InfoCard } from '@/components/ui/InfoCard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import type { CycleIndex } from '@/services/api/schema';
 import { CycleIndexExplanation } from './CycleIndexExplanation';
 import { CycleIndexSummary } from './CycleIndexSummary';
 import { IndexSkeleton } from './IndexSkeleton';
-import { InfoCard } from './InfoCard';
 
 export function CycleIndexCard({ query }: { query: UseQueryResult<CycleIndex> }): ReactNode {
   const { t } = useTranslation('intelligence');

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { IconMessage } from '@/components/ui/IconMessage';
 import { Row } from '@/components/ui/Row';
 import { Stat, StatRow } from '@/components/ui/Stat';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +13,6 @@ import { formatUtcDate } from '@/utils/format-date';
 import { formatDecimal } from '@/utils/format-number';
 import { CycleIndexChart } from './CycleIndexChart';
 import { CyclePhaseBar } from './CyclePhaseBar';
-import { IconMessage } from './IconMessage';
 import { CYCLE_PHASE_COLORS } from './index-colors';
 
 const RATIO_NAMES = ['ratioTo200DayAverage', 'ratioTo4YearAverage'] as const;

@@ -4,13 +4,13 @@ import BellPlus from 'lucide-react-native/icons/bell-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
+import { InfoCard } from '@/components/ui/InfoCard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { useIsPremium } from '@/hooks/account/useSession';
 import type { FearGreed } from '@/services/api/schema';
 import { FearGreedExplanation } from './FearGreedExplanation';
 import { FearGreedSummary } from './FearGreedSummary';
 import { IndexSkeleton } from './IndexSkeleton';
-import { InfoCard } from './InfoCard';
 
 export function FearGreedCard({ query }: { query: UseQueryResult<FearGreed> }): ReactNode {
   const { t } = useTranslation('intelligence');

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Definition } from '@/components/ui/Definition';
 import { ListCard } from '@/components/ui/ListCard';
 import { Stat, StatRow } from '@/components/ui/Stat';
 import { Text } from '@/components/ui/Text';
 import type { FearGreedLabel } from '@/services/api/schema';
-import { Definition } from './Definition';
 import { COMPONENT_NAMES } from './FearGreedScores';
 import { FEAR_GREED_COLORS } from './index-colors';
 

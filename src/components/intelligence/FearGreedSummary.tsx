@@ -2,6 +2,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
+import { IconMessage } from '@/components/ui/IconMessage';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { findPastValue, MAX_INDEX_VALUE, toChartPoints, toUtcDate } from '@/domain/indices';
@@ -11,7 +12,6 @@ import { formatUtcDate } from '@/utils/format-date';
 import { MISSING_VALUE } from '@/utils/format-number';
 import { FearGreedScores } from './FearGreedScores';
 import { Gauge } from './Gauge';
-import { IconMessage } from './IconMessage';
 import { FEAR_GREED_COLORS } from './index-colors';
 import { IndexChart } from './IndexChart';
 

@@ -2,9 +2,9 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
+import { IconMessage } from '@/components/ui/IconMessage';
 import { ListCard } from '@/components/ui/ListCard';
 import type { LeaderboardEntry } from '@/services/api/schema';
-import { IconMessage } from './IconMessage';
 import { LeaderboardRow } from './LeaderboardRow';
 
 export function LeaderboardCard({ entries }: { entries: LeaderboardEntry[] }): ReactNode {

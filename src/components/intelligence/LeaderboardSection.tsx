@@ -3,11 +3,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/ui/QueryContent';
+import { Section } from '@/components/ui/Section';
 import { countPreviewRows, MIN_PREVIEW_ROW_COUNT } from '@/domain/leaderboard';
 import type { Leaderboard } from '@/hooks/intelligence/useLeaderboard';
 import { LeaderboardCard } from './LeaderboardCard';
 import { LeaderboardSkeleton } from './LeaderboardSkeleton';
-import { Section } from './Section';
 
 export function LeaderboardSection({ query }: { query: UseQueryResult<Leaderboard> }): ReactNode {
   const { t } = useTranslation('intelligence');

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
-import { LinkCard } from './LinkCard';
+import { LinkCard } from '@/components/ui/LinkCard';
 
 export function LockedCycleIndexCard(): ReactNode {
   const { t } = useTranslation(['intelligence', 'common']);

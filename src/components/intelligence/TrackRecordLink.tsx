@@ -4,7 +4,7 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
-import { LinkCard } from './LinkCard';
+import { LinkCard } from '@/components/ui/LinkCard';
 
 export function TrackRecordLink(): ReactNode {
   const { t } = useTranslation('intelligence');

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Definition } from '@/components/ui/Definition';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import type { TrackRecord } from '@/services/api/schema';
-import { Definition } from './Definition';
 import { HitRateCard } from './HitRateCard';
 import { SampleSizeCard } from './SampleSizeCard';
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { FormikProvider, useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { DiscardChangesGuard } from '@/components/ui/DiscardChangesGuard';
 import { Notice } from '@/components/ui/Notice';
@@ -11,7 +10,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { holdingFormSchema, type HoldingFormValues, toHoldingFields } from '@/domain/holding-form';
 import type { HoldingWrite } from '@/domain/holding-writes';
-import { useSignedInAction } from '@/hooks/account/useSignedInAction';
+import { useSignedInSubmit } from '@/hooks/account/useSignedInSubmit';
 import { useHoldingDraft } from '@/hooks/portfolio/useHoldingDraft';
 import { useIsPortfolioFull, useSaveHoldingWrite } from '@/hooks/portfolio/useSaveHoldingWrite';
 import type { HoldingFormParams } from '@/navigation/routes';
@@ -43,14 +42,7 @@ export function HoldingForm(params: HoldingFormParams): ReactNode {
     onSubmit: (values) => saveAndClose(isNew ? 'create' : 'update', values),
   });
 
-  // The session can expire while the form is open.
-  const submitForm = useSignedInAction(
-    () => {
-      Keyboard.dismiss();
-      void form.submitForm();
-    },
-    () => ({ reason: 'holding' }),
-  );
+  const submitForm = useSignedInSubmit(form.submitForm, { reason: 'holding' });
 
   const deleteHolding = async (): Promise<void> => {
     // `DiscardChangesGuard` lets only a submitting form close without a question.

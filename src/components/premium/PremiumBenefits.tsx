@@ -6,9 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { IconCircle } from '@/components/ui/IconCircle';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { IconMessage } from '@/components/ui/IconMessage';
 
 const BENEFITS = [
   { name: 'alerts', icon: Bell },
@@ -22,15 +20,13 @@ export function PremiumBenefits(): ReactNode {
   return (
     <View style={styles.list}>
       {BENEFITS.map(({ name, icon }) => (
-        <Row key={name} accessible gap="sm">
-          <IconCircle icon={icon} />
-          <View style={styles.texts}>
-            <Text font="semibold">{t(`benefits.${name}.title`)}</Text>
-            <Text size="xs" color="textMuted">
-              {t(`benefits.${name}.detail`)}
-            </Text>
-          </View>
-        </Row>
+        <View key={name} accessible>
+          <IconMessage
+            icon={icon}
+            title={t(`benefits.${name}.title`)}
+            message={t(`benefits.${name}.detail`)}
+          />
+        </View>
       ))}
     </View>
   );
@@ -38,5 +34,4 @@ export function PremiumBenefits(): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   list: { gap: theme.spacing.sm },
-  texts: { flex: 1 },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { ExpandButton } from '@/components/intelligence/ExpandButton';
+import { ExpandButton } from '@/components/ui/ExpandButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/app/useDisclosure';

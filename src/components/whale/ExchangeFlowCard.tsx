@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Definition } from '@/components/intelligence/Definition';
-import { InfoCard } from '@/components/intelligence/InfoCard';
 import { UsdAmount } from '@/components/market/UsdAmount';
+import { Definition } from '@/components/ui/Definition';
+import { InfoCard } from '@/components/ui/InfoCard';
 import { ListCard } from '@/components/ui/ListCard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';

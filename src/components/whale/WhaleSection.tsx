@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section } from '@/components/intelligence/Section';
+import { Section } from '@/components/ui/Section';
 import { useIsPremium } from '@/hooks/account/useSession';
 import type { WhaleTransfer } from '@/services/api/schema';
 import { WhalePreviewCard } from './WhalePreviewCard';

@@ -1,9 +1,8 @@
-import { Fragment, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { StoryRow } from '@/components/news/StoryRow';
-import { Divider } from '@/components/ui/Divider';
+import { StoryRows } from '@/components/news/StoryRows';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
@@ -35,15 +34,10 @@ export function EventStories({ event }: { event: AlertEvent }): ReactNode {
       <QueryContent isCompact query={query} skeleton={skeleton}>
         {(stories) => (
           <View style={styles.list}>
-            {stories.map((story) => (
-              <Fragment key={story.id}>
-                <StoryRow
-                  story={story}
-                  timeLabel={describeTimeOffset(story.publishedAt, event.firedAt)}
-                />
-                <Divider />
-              </Fragment>
-            ))}
+            <StoryRows
+              stories={stories}
+              getTimeLabel={(story) => describeTimeOffset(story.publishedAt, event.firedAt)}
+            />
           </View>
         )}
       </QueryContent>

@@ -1,7 +1,6 @@
 import { FormikProvider, useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { DiscardChangesGuard } from '@/components/ui/DiscardChangesGuard';
 import { Screen } from '@/components/ui/Screen';
@@ -11,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { countAlertsInState } from '@/domain/alert';
 import { alertFormSchema, createAlertFormValues } from '@/domain/alert-form';
 import { useIsPremium } from '@/hooks/account/useSession';
-import { useSignedInAction } from '@/hooks/account/useSignedInAction';
+import { useSignedInSubmit } from '@/hooks/account/useSignedInSubmit';
 import { useAlerts } from '@/hooks/alert/useAlerts';
 import { useAlertSubmit } from '@/hooks/alert/useAlertSubmit';
 import type { AlertDraft } from '@/navigation/routes';
@@ -40,13 +39,7 @@ export function AlertForm({ savedAlert, draft }: AlertFormProps): ReactNode {
     validationSchema: alertFormSchema,
     onSubmit: useAlertSubmit(savedAlert?.id),
   });
-  const submitForm = useSignedInAction(
-    () => {
-      Keyboard.dismiss();
-      void formik.submitForm();
-    },
-    () => ({ reason: 'alert' }),
-  );
+  const submitForm = useSignedInSubmit(formik.submitForm, { reason: 'alert' });
   const action = savedAlert ? SUBMIT_ACTIONS[savedAlert.state] : 'create';
 
   const footer = (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Card } from '@/components/ui/Card';
-import { Touchable } from '@/components/ui/Touchable';
+import { Card } from './Card';
 import { IconMessage, type IconMessageProps } from './IconMessage';
+import { Touchable } from './Touchable';
 
 interface LinkCardProps extends IconMessageProps {
   onPress: () => void;

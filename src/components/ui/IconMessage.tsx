@@ -2,23 +2,25 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { IconCircle } from '@/components/ui/IconCircle';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/styles/tokens';
+import { IconCircle } from './IconCircle';
+import { Row } from './Row';
+import { Text } from './Text';
 
 export interface IconMessageProps {
   icon: LucideIcon;
+  tone?: Tone;
   title: string;
   message: string;
   /** Shown at the trailing edge. */
   children?: ReactNode;
 }
 
-/** The content of a card that is empty, locked or a link. */
-export function IconMessage({ icon, title, message, children }: IconMessageProps): ReactNode {
+/** A row with an icon, a title and a line of detail. */
+export function IconMessage({ icon, tone, title, message, children }: IconMessageProps): ReactNode {
   return (
     <Row gap="sm">
-      <IconCircle icon={icon} />
+      <IconCircle icon={icon} tone={tone} />
       <View style={styles.texts}>
         <Text font="semibold">{title}</Text>
         <Text size="xs" color="textMuted">

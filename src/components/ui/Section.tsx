@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { SectionHeader } from '@/components/ui/SectionHeader';
-import { TextButton } from '@/components/ui/TextButton';
+import { SectionHeader } from './SectionHeader';
+import { TextButton } from './TextButton';
 
 interface SectionProps {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/styles/tokens';
+import { Row } from './Row';
+import { Text } from './Text';
 
 interface DefinitionProps {
   term: string;

@@ -1,11 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import type { Disclosure } from '@/hooks/app/useDisclosure';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface ExpandButtonProps {
   label: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Card } from '@/components/ui/Card';
-import { InfoButton } from '@/components/ui/InfoButton';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { Card } from './Card';
+import { InfoButton } from './InfoButton';
+import { Row } from './Row';
+import { Text } from './Text';
 
 interface InfoCardProps {
   title: string;
