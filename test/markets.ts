@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import type { Coin, WatchItem } from '@/services/api/schema';
 import { buildUser } from '../dev/fake-api/fixtures/account';
 import { buildCoin, buildWatchItem } from '../dev/fake-api/fixtures/market';
 import { fakeApi } from './fake-api';
 import { renderApp } from './render-app';
+import { selectOption } from './user-actions';
 
 export function serveCoins(...items: Coin[]) {
   fakeApi.setResponse('GET /coins', { items, attribution: null });
@@ -25,14 +25,6 @@ export async function renderWatchlist(items: Partial<WatchItem>[]) {
   });
   await renderApp({ path: 'markets', user: buildUser() });
   await selectOption('Watchlist');
-}
-
-export async function selectOption(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
-export function pullToRefresh() {
-  screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
 }
 
 export function getRowSymbols() {

@@ -1,9 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import type { Holding } from '@/services/api/schema';
 import { buildUser } from '../dev/fake-api/fixtures/account';
 import { buildHolding } from '../dev/fake-api/fixtures/portfolio';
 import { fakeApi } from './fake-api';
-import { pressButton, renderApp } from './render-app';
+import { renderApp } from './render-app';
+import { fillField, pressButton } from './user-actions';
 
 export function buildHoldings(count: number) {
   return Array.from({ length: count }, (_, index) => buildHolding({ id: `holding-${index}` }));
@@ -28,10 +29,6 @@ export async function openAddForm() {
 export async function openEditForm() {
   await pressButton(/^Bitcoin/);
   await pressButton(/^0\.5 BTC/);
-}
-
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export async function saveQuantity(quantity: string) {

@@ -1,15 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { act, configure, render, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState } from 'react-native';
 import { App } from '@/App';
 import type { PriceTick, StreamServerMessage, User } from '@/services/api/schema';
 import { fakeApi } from './fake-api';
 import { FakeWebSocket } from './fake-web-socket';
 import { createTestServices } from './services';
 import { resetStores } from './stores';
-
-export { createTestServices };
 
 interface RenderOptions {
   /** The deep-link path to open, such as `markets` or `coins/bitcoin`. */
@@ -50,10 +48,6 @@ export async function restartApp(options?: RenderOptions) {
   return renderApp(options);
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function emitStreamMessage(message: StreamServerMessage) {
   await act(async () => FakeWebSocket.getLatest().receiveMessage(message));
 }
@@ -61,14 +55,6 @@ export async function emitStreamMessage(message: StreamServerMessage) {
 export async function emitPriceTick(tick: Pick<PriceTick, 'id' | 'priceUsd'> & Partial<PriceTick>) {
   const ticks = [{ change24hPct: '2.5', updatedAt: new Date().toISOString(), ...tick }];
   await emitStreamMessage({ event: 'prices', data: { ticks } });
-}
-
-export async function changeAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.map(([, listener]) => listener);
-  await act(async () => listeners.forEach((listener) => listener(state)));
 }
 
 configure({ asyncUtilTimeout: 10_000 });

@@ -1,8 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createRuntime } from '@/services/runtime';
-import { enqueueWrite } from '@/stores/holding-queue-store';
 import { buildSignInResult } from '../dev/fake-api/fixtures/account';
-import { buildHolding } from '../dev/fake-api/fixtures/portfolio';
 import { createTestServices } from './services';
 
 export const SESSION_UNKNOWN = { statusCode: 401, code: 'session_unknown' } as const;
@@ -14,10 +12,6 @@ export async function createSignedInRuntime(signInResult = buildSignInResult()) 
   const runtime = createRuntime(services);
   await runtime.sessionManager.startSession(signInResult);
   return { ...runtime, ...services };
-}
-
-export function queueHoldingWrite() {
-  return enqueueWrite('user-1', { kind: 'create', holding: buildHolding() });
 }
 
 /** Returns the AsyncStorage keys whose key or value matches `pattern`. */

@@ -14,7 +14,7 @@ export const ALERT_TYPES: readonly AlertType[] = [
 ];
 
 /** The coins whose transfers the server tracks. */
-export const WHALE_COIN_IDS = Object.values(ASSET_COIN_IDS);
+export const WHALE_COIN_IDS = [...new Set(Object.values(ASSET_COIN_IDS))];
 export const MIN_SENTIMENT_STORY_COUNT = 3;
 
 const MAX_WINDOW_START_GAP_MS = 2 * millisecondsInHour;

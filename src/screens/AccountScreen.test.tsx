@@ -1,11 +1,12 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useUserId } from '@/hooks/account/useSession';
 import { useWatchlist } from '@/hooks/market/useWatchlist';
 import { buildSignInResult, buildUser } from '../../dev/fake-api/fixtures/account';
 import { buildWatchItem } from '../../dev/fake-api/fixtures/market';
 import { fakeApi } from '../../test/fake-api';
-import { pressButton, renderApp, restartApp } from '../../test/render-app';
-import { queueHoldingWrite } from '../../test/session';
+import { queueWrite } from '../../test/holding-queue';
+import { renderApp, restartApp } from '../../test/render-app';
+import { pressButton, pressControl, selectOption } from '../../test/user-actions';
 
 function openAccount() {
   return renderApp({ path: 'account', user: buildUser() });
@@ -21,7 +22,7 @@ describe('Account', () => {
   it('sends the chosen theme to the server', async () => {
     await openAccount();
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Light' }));
+    await selectOption('Light');
 
     await waitFor(() =>
       expect(fakeApi.getRequests('PATCH /me')).toMatchObject([{ body: { theme: 'light' } }]),
@@ -31,7 +32,7 @@ describe('Account', () => {
   it('sends a change made offline after a restart', async () => {
     fakeApi.isUnreachable = true;
     await openAccount();
-    await userEvent.press(screen.getByRole('switch', { name: 'Alert notifications' }));
+    await pressControl('switch', 'Alert notifications');
     fakeApi.isUnreachable = false;
 
     await restartApp();
@@ -44,7 +45,7 @@ describe('Account', () => {
   it('asks for permission when story notifications go on', async () => {
     const { push } = await openAccount();
 
-    await userEvent.press(screen.getByRole('switch', { name: 'Story notifications' }));
+    await pressControl('switch', 'Story notifications');
 
     expect(await push.getPermission()).toBe('granted');
   });
@@ -65,7 +66,7 @@ describe('Account', () => {
 describe('signing out', () => {
   it('asks first when there are unsent writes', async () => {
     fakeApi.isUnreachable = true;
-    await queueHoldingWrite();
+    await queueWrite('create');
     await openAccount();
 
     await pressButton('Sign out');

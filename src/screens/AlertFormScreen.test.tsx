@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildPremiumUser, buildUser } from '../../dev/fake-api/fixtures/account';
 import { buildAlert } from '../../dev/fake-api/fixtures/alerts';
 import { buildPriceHistory } from '../../dev/fake-api/fixtures/market';
 import { fakeApi } from '../../test/fake-api';
-import { pressButton, renderApp } from '../../test/render-app';
+import { renderApp } from '../../test/render-app';
+import { fillField, pressButton, selectOption } from '../../test/user-actions';
 
 async function openNewAlert(user = buildUser()) {
   const services = await renderApp({ path: 'alerts', user });
@@ -15,14 +16,6 @@ async function openSavedAlert() {
   fakeApi.setResponse('GET /alerts', { items: [buildAlert()], activeLimit: 3 });
   await renderApp({ path: 'alerts', user: buildUser() });
   await pressButton(/BTC above/);
-}
-
-async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
-async function selectOption(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 describe('New alert', () => {

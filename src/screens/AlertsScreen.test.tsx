@@ -1,11 +1,17 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Alert } from '@/services/api/schema';
 import { buildPremiumUser, buildUser } from '../../dev/fake-api/fixtures/account';
 import { buildAlert, buildAlertEvent } from '../../dev/fake-api/fixtures/alerts';
 import { buildStory } from '../../dev/fake-api/fixtures/news';
 import { buildWhaleTransfer } from '../../dev/fake-api/fixtures/whales';
 import { fakeApi } from '../../test/fake-api';
-import { changeAppState, emitPriceTick, renderApp } from '../../test/render-app';
+import { emitPriceTick, renderApp } from '../../test/render-app';
+import {
+  leaveAndResumeApp,
+  pressControl,
+  scrollPastRow,
+  selectOption,
+} from '../../test/user-actions';
 
 async function renderAlerts(items: Alert[] = [buildAlert()]) {
   fakeApi.setResponse('GET /alerts', { items, activeLimit: 3 });
@@ -27,7 +33,7 @@ describe('Alerts', () => {
     fakeApi.delayResponses('PATCH /alerts/{id}');
     await renderAlerts();
 
-    await userEvent.press(screen.getByRole('switch'));
+    await pressControl('switch');
 
     expect(await screen.findByText('Paused')).toBeOnTheScreen();
   });
@@ -36,7 +42,7 @@ describe('Alerts', () => {
     fakeApi.setFailure('PATCH /alerts/{id}');
     await renderAlerts();
 
-    await userEvent.press(screen.getByRole('switch'));
+    await pressControl('switch');
     await screen.findByText(/Something went wrong/);
 
     expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
@@ -46,7 +52,7 @@ describe('Alerts', () => {
     fakeApi.setFailure('PATCH /alerts/{id}', { statusCode: 403, code: 'alert_limit_reached' });
     await renderAlerts([buildAlert({ state: 'triggered' })]);
 
-    await userEvent.press(screen.getByRole('switch'));
+    await pressControl('switch');
 
     expect(await screen.findByRole('heading', { name: 'Candlewire Premium' })).toBeOnTheScreen();
   });
@@ -60,22 +66,22 @@ describe('History', () => {
         : { items: [buildAlertEvent()], nextCursor: 'page-2' },
     );
     await renderAlerts();
+    await selectOption('History');
 
-    await userEvent.press(screen.getByRole('radio', { name: 'History' }));
+    await scrollPastRow('ETH rose above $3,000');
 
     expect(await screen.findByText('ETH rose above $2,500')).toBeOnTheScreen();
   });
 
   it('shows an event that fired in the background without a push', async () => {
     await renderAlerts();
-    await userEvent.press(screen.getByRole('radio', { name: 'History' }));
+    await selectOption('History');
     await screen.findByText('Nothing has fired yet');
-    await changeAppState('background');
     const firedAlert = buildAlert({ lastFiredAt: '2026-01-15T12:00:00.000Z' });
     fakeApi.setResponse('GET /alerts', { items: [firedAlert], activeLimit: 3 });
     fakeApi.setResponse('GET /alert-events', { items: [buildAlertEvent()], nextCursor: null });
 
-    await changeAppState('active');
+    await leaveAndResumeApp();
 
     expect(await screen.findByText('ETH rose above $3,000')).toBeOnTheScreen();
   });

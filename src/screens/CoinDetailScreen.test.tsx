@@ -4,8 +4,9 @@ import { buildCoin } from '../../dev/fake-api/fixtures/market';
 import { buildStory } from '../../dev/fake-api/fixtures/news';
 import { buildHolding } from '../../dev/fake-api/fixtures/portfolio';
 import { fakeApi } from '../../test/fake-api';
-import { selectOption, serveUnrankedCoins } from '../../test/markets';
-import { emitPriceTick, pressButton, renderApp } from '../../test/render-app';
+import { serveUnrankedCoins } from '../../test/markets';
+import { emitPriceTick, renderApp } from '../../test/render-app';
+import { pressButton, selectOption } from '../../test/user-actions';
 
 describe('Coin detail', () => {
   it("shows the coin's statistics", async () => {

@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { buildPremiumUser } from '../../dev/fake-api/fixtures/account';
 import { fakeApi } from '../../test/fake-api';
-import { pressButton, renderApp, restartApp } from '../../test/render-app';
+import { renderApp, restartApp } from '../../test/render-app';
 import { SESSION_UNKNOWN } from '../../test/session';
+import { pressButton } from '../../test/user-actions';
 
 const DELETE_ACCOUNT = 'Delete my account and data';
 const DELETION_MESSAGE = 'Your account and data were deleted.';

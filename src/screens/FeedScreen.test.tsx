@@ -1,5 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { Story } from '@/services/api/schema';
 import { changeNewsFilter } from '@/stores/news-filter-store';
 import { buildPremiumUser, buildUser } from '../../dev/fake-api/fixtures/account';
@@ -7,27 +6,30 @@ import { buildCoin, buildWatchItem } from '../../dev/fake-api/fixtures/market';
 import { buildStories, buildStory } from '../../dev/fake-api/fixtures/news';
 import { buildHolding } from '../../dev/fake-api/fixtures/portfolio';
 import { fakeApi } from '../../test/fake-api';
-import { emitPriceTick, emitStreamMessage, pressButton, renderApp } from '../../test/render-app';
+import { serveCoins } from '../../test/markets';
+import { emitPriceTick, emitStreamMessage, renderApp } from '../../test/render-app';
+import { SESSION_UNKNOWN } from '../../test/session';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pullToRefresh,
+  scrollPastRow,
+} from '../../test/user-actions';
 
 function setStories(items: Story[]) {
   fakeApi.setResponse('GET /stories', { items, nextCursor: null });
 }
 
 async function publishStory(title: string) {
-  setStories([buildStory({ id: 'new-story', title }), ...buildStories(10)]);
+  setStories([buildStory({ id: 'new-story', title }), ...buildStories(2)]);
   await emitStreamMessage({ event: 'changed', data: { topic: 'stories' } });
 }
 
 async function renderFeed({ scrollOffset = 0 } = {}) {
-  setStories(buildStories(10));
+  setStories(buildStories(2));
   await renderApp();
-  fireEvent.scroll(await screen.findByTestId('feed-list'), {
-    nativeEvent: { contentOffset: { x: 0, y: scrollOffset } },
-  });
-}
-
-async function pressCheckbox(name: string) {
-  await userEvent.press(await screen.findByRole('checkbox', { name }));
+  await userEvent.scrollTo(await screen.findByTestId('feed-list'), { y: scrollOffset });
 }
 
 function listStoryQueries() {
@@ -51,7 +53,7 @@ describe('Feed', () => {
 
   it('tags the ticker when a price is over two minutes old', async () => {
     const updatedAt = new Date(Date.now() - 180_000).toISOString();
-    fakeApi.setResponse('GET /coins', { items: [buildCoin({ updatedAt })], attribution: null });
+    serveCoins(buildCoin({ updatedAt }));
 
     await renderApp();
 
@@ -64,8 +66,9 @@ describe('Feed', () => {
         ? { items: [buildStory({ id: 'older-story', title: 'Older news' })], nextCursor: null }
         : { items: buildStories(2), nextCursor: 'page-2' },
     );
-
     await renderApp();
+
+    await scrollPastRow('Headline 2');
 
     expect(await screen.findByText('Older news')).toBeOnTheScreen();
   });
@@ -74,7 +77,7 @@ describe('Feed', () => {
     await renderFeed();
     fakeApi.isUnreachable = true;
 
-    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    pullToRefresh();
     await screen.findByText(/You're offline/);
 
     expect(screen.getByText('Headline 1')).toBeOnTheScreen();
@@ -112,7 +115,7 @@ describe('Feed filters', () => {
     await renderApp();
     await pressButton('Search news');
 
-    await userEvent.type(screen.getByLabelText('Search news'), 'etf');
+    await fillField('Search news', 'etf');
 
     await expectLastQuery({ q: 'etf' });
   });
@@ -122,14 +125,14 @@ describe('Feed filters', () => {
     fakeApi.setResponse('GET /holdings', { items: [buildHolding({ coinId: 'ethereum' })] });
     await renderApp({ user: buildUser() });
 
-    await pressCheckbox('My coins');
+    await pressControl('checkbox', 'My coins');
 
     await expectLastQuery({ timeframe: '7d', coinIds: 'ethereum,solana' });
   });
 
   it("applies a guest's My coins after sign-in", async () => {
     await renderApp();
-    await pressCheckbox('My coins');
+    await pressControl('checkbox', 'My coins');
 
     await pressButton('Sign in with Google');
 
@@ -144,7 +147,7 @@ describe('Feed filters', () => {
     await pressButton('Filters');
     await screen.findByText('Show 200+ stories');
 
-    await pressCheckbox('Solana, SOL');
+    await pressControl('checkbox', 'Solana, SOL');
 
     expect(await screen.findByText('Show 42 stories')).toBeOnTheScreen();
   });
@@ -154,7 +157,7 @@ describe('Feed filters', () => {
     await pressButton('Filters');
     await pressButton('Sources: All sources');
 
-    await pressCheckbox('Chain Daily');
+    await pressControl('checkbox', 'Chain Daily');
     await pressButton('Done');
     await pressButton('Show 0 stories');
 
@@ -167,7 +170,7 @@ describe('Feed filters', () => {
     await pressButton('Filters');
     await pressButton(/^Sources: /);
 
-    await pressCheckbox('Chain Daily, Limit of 50 reached');
+    await pressControl('checkbox', 'Chain Daily, Limit of 50 reached');
 
     expect(screen.getByRole('checkbox', { name: /^Chain Daily/ })).not.toBeChecked();
   });
@@ -200,7 +203,7 @@ describe('Feed filters', () => {
 
   it('clears the filters when the session ends', async () => {
     changeNewsFilter({ coinIds: ['bitcoin'], timeframe: '1h' });
-    fakeApi.setFailure('GET /watch', { statusCode: 401, code: 'session_unknown' });
+    fakeApi.setFailure('GET /watch', SESSION_UNKNOWN);
 
     await renderApp({ user: buildUser() });
 

@@ -5,7 +5,9 @@ import { buildHolding } from '../../dev/fake-api/fixtures/portfolio';
 import { fakeApi } from '../../test/fake-api';
 import { queueWrite } from '../../test/holding-queue';
 import { openEditForm, openPortfolio, saveQuantity } from '../../test/portfolio';
-import { pressButton, renderApp } from '../../test/render-app';
+import { renderApp } from '../../test/render-app';
+import { SESSION_EXPIRED } from '../../test/session';
+import { pressButton } from '../../test/user-actions';
 
 async function openWithRejectedUpdate() {
   fakeApi.setFailure('PUT /holdings/{id}', { statusCode: 404, code: 'not_found' });
@@ -15,7 +17,7 @@ async function openWithRejectedUpdate() {
 }
 
 async function openWithExpiredSession() {
-  fakeApi.setFailure('POST /holdings', { statusCode: 401, code: 'session_expired' });
+  fakeApi.setFailure('POST /holdings', SESSION_EXPIRED);
   await queueWrite('create');
   await renderApp({ path: 'portfolio', user: buildUser() });
   await screen.findByText(/^Sign in and add what you own/);

@@ -1,18 +1,17 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildUser } from '../../dev/fake-api/fixtures/account';
 import { buildHolding } from '../../dev/fake-api/fixtures/portfolio';
 import { fakeApi } from '../../test/fake-api';
 import {
   buildHoldings,
-  fillField,
   openAddForm,
   openEditForm,
   openPortfolio,
   saveQuantity,
 } from '../../test/portfolio';
-import { pressButton } from '../../test/render-app';
+import { fillField, pressButton } from '../../test/user-actions';
 
 /** Answers the platform's date picker as its native side does. */
 async function pickBuyDate(date: Date) {
@@ -91,7 +90,7 @@ describe('the holding form', () => {
   it('asks before it discards typed text', async () => {
     await openPortfolio();
     await pressButton('Add holding');
-    await userEvent.type(await screen.findByLabelText('Quantity'), '2');
+    await fillField('Quantity', '2');
 
     await pressButton('Close');
 

@@ -7,7 +7,8 @@ import {
 } from '../../dev/fake-api/fixtures/intelligence';
 import { buildWhaleTransfer, REDACTED_FIELDS } from '../../dev/fake-api/fixtures/whales';
 import { fakeApi } from '../../test/fake-api';
-import { emitStreamMessage, pressButton, renderApp } from '../../test/render-app';
+import { emitStreamMessage, renderApp } from '../../test/render-app';
+import { pressButton } from '../../test/user-actions';
 
 const AS_GUEST = { path: 'intelligence' };
 const AS_PREMIUM_USER = { path: 'intelligence', user: buildPremiumUser() };
@@ -101,11 +102,18 @@ describe('leaderboard', () => {
     expect(secondRow).toHaveAccessibleName('Number 1, Bitcoin, sentiment −0.44, 54 stories');
   });
 
-  it('shows the coins without stories only once they are expanded', async () => {
+  it('collapses the coins without stories', async () => {
     await renderApp(AS_GUEST);
+
     await pressButton('All 20 coins of the leaderboard');
+
     await screen.findByText('1 coin without stories');
     expect(screen.queryByLabelText('Solana, no stories')).not.toBeOnTheScreen();
+  });
+
+  it('lists the coins without stories once they are expanded', async () => {
+    await renderApp(AS_GUEST);
+    await pressButton('All 20 coins of the leaderboard');
 
     await pressButton('1 coin without stories');
 

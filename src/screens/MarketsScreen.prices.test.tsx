@@ -7,8 +7,9 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { buildCoin, ETHEREUM, SOLANA } from '../../dev/fake-api/fixtures/market';
 import { fakeApi } from '../../test/fake-api';
-import { pullToRefresh, renderWatchlist, serveCoins, serveUnrankedCoins } from '../../test/markets';
+import { renderWatchlist, serveCoins, serveUnrankedCoins } from '../../test/markets';
 import { emitPriceTick, renderApp, restartApp } from '../../test/render-app';
+import { pullToRefresh } from '../../test/user-actions';
 
 const OFFLINE_MESSAGE = /^You're offline\. Last updated .*\d\d:\d\d\.$/;
 

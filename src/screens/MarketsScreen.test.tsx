@@ -1,16 +1,11 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { buildUser } from '../../dev/fake-api/fixtures/account';
 import { buildCoin, buildWatchItem, ETHEREUM } from '../../dev/fake-api/fixtures/market';
 import { fakeApi } from '../../test/fake-api';
-import {
-  getRowSymbols,
-  pullToRefresh,
-  renderWatchlist,
-  selectOption,
-  serveCoins,
-} from '../../test/markets';
-import { pressButton, renderApp } from '../../test/render-app';
+import { getRowSymbols, renderWatchlist, serveCoins } from '../../test/markets';
+import { renderApp } from '../../test/render-app';
+import { fillField, pressButton, pullToRefresh, selectOption } from '../../test/user-actions';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -23,6 +18,14 @@ const REMOVE_BITCOIN = 'Remove Bitcoin from watchlist';
 async function removeRow(name: string) {
   const event = { nativeEvent: { actionName: 'remove' } };
   fireEvent(await screen.findByText(name), 'accessibilityAction', event);
+}
+
+async function reorderDuringTouch() {
+  await renderApp({ path: 'markets' });
+  fireEvent(await screen.findByText('Bitcoin'), 'touchStart');
+  serveCoins(buildCoin({ marketCapUsd: '1' }), buildCoin(ETHEREUM));
+  pullToRefresh();
+  await screen.findByPlaceholderText('Search 2 coins');
 }
 
 describe('All coins', () => {
@@ -49,7 +52,7 @@ describe('All coins', () => {
     await renderApp({ path: 'markets' });
     await screen.findByText('Bitcoin');
 
-    await userEvent.type(screen.getByLabelText('Search coins'), 'eth');
+    await fillField('Search coins', 'eth');
 
     expect(getRowSymbols()).toEqual(['ETH']);
   });
@@ -64,17 +67,17 @@ describe('All coins', () => {
     expect(getRowSymbols()).toEqual(['SOL', 'ETH', 'BTC']);
   });
 
-  it('defers a new order until the touch ends', async () => {
-    await renderApp({ path: 'markets' });
-    fireEvent(await screen.findByText('Bitcoin'), 'touchStart');
-    serveCoins(buildCoin({ marketCapUsd: '1' }), buildCoin(ETHEREUM));
-    pullToRefresh();
-    await screen.findByPlaceholderText('Search 2 coins');
-    const symbolsDuringTouch = getRowSymbols();
+  it('keeps its order during a touch', async () => {
+    await reorderDuringTouch();
+
+    expect(getRowSymbols()).toEqual(['BTC', 'ETH', 'SOL']);
+  });
+
+  it('applies a new order when the touch ends', async () => {
+    await reorderDuringTouch();
 
     fireEvent(screen.getByText('Bitcoin'), 'touchEnd');
 
-    expect(symbolsDuringTouch).toEqual(['BTC', 'ETH', 'SOL']);
     expect(getRowSymbols()).toEqual(['ETH', 'BTC']);
   });
 
@@ -95,6 +98,13 @@ describe('Starring', () => {
     await pressButton(ADD_BITCOIN);
 
     expect(await screen.findByRole('button', { name: REMOVE_BITCOIN })).toBeOnTheScreen();
+  });
+
+  it('plays a haptic', async () => {
+    await renderApp({ path: 'markets', user: buildUser() });
+
+    await pressButton(ADD_BITCOIN);
+
     expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
   });
 

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { unavailableBilling } from '@/services/billing/unavailable-billing';
 import {
   buildPremiumUser,
@@ -6,7 +6,9 @@ import {
   buildUser,
 } from '../../dev/fake-api/fixtures/account';
 import { fakeApi } from '../../test/fake-api';
-import { changeAppState, createTestServices, pressButton, renderApp } from '../../test/render-app';
+import { renderApp } from '../../test/render-app';
+import { createTestServices } from '../../test/services';
+import { leaveAndResumeApp, pressButton, selectOption } from '../../test/user-actions';
 
 const SUBSCRIBE_YEARLY = 'Subscribe for $59.99 a year';
 
@@ -37,7 +39,7 @@ describe('buying Premium', () => {
 
   it('buys the chosen plan', async () => {
     const { billing } = await openPaywall();
-    await userEvent.press(await screen.findByRole('radio', { name: 'Monthly, $7.99' }));
+    await selectOption('Monthly, $7.99');
 
     await pressButton('Subscribe for $7.99 a month');
 
@@ -80,8 +82,7 @@ describe('buying Premium', () => {
     fakeApi.setResponse('PUT /me/entitlement', buildPremiumUser());
     billing.getEntitlement.mockResolvedValue({ receipt: 'receipt' });
 
-    await changeAppState('background');
-    await changeAppState('active');
+    await leaveAndResumeApp();
 
     expect(await findPremiumPlanInAccount()).toBeOnTheScreen();
   });

@@ -1,10 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildUser } from '../../dev/fake-api/fixtures/account';
 import { buildCoin, SOLANA } from '../../dev/fake-api/fixtures/market';
 import { buildHolding } from '../../dev/fake-api/fixtures/portfolio';
 import { fakeApi } from '../../test/fake-api';
+import { serveCoins } from '../../test/markets';
 import { buildHoldings, getTotal, openPortfolio } from '../../test/portfolio';
-import { emitPriceTick, pressButton, renderApp } from '../../test/render-app';
+import { emitPriceTick, renderApp } from '../../test/render-app';
+import { pressButton, selectOption } from '../../test/user-actions';
 
 describe('Portfolio', () => {
   it('opens the form for a guest after sign-in', async () => {
@@ -40,14 +42,13 @@ describe('Portfolio', () => {
     fakeApi.setResponse('PATCH /me', buildUser({ displayCurrency: 'EUR' }));
 
     await pressButton('Display currency: USD');
-    await userEvent.press(await screen.findByRole('radio', { name: /EUR/ }));
+    await selectOption(/EUR/);
 
     expect(await getTotal().findByText('€27,000.00')).toBeOnTheScreen();
   });
 
   it('keeps the row of an unpriced coin under a partial total', async () => {
-    const items = [buildCoin(), buildCoin({ ...SOLANA, priceUsd: null })];
-    fakeApi.setResponse('GET /coins', { items, attribution: null });
+    serveCoins(buildCoin(), buildCoin({ ...SOLANA, priceUsd: null }));
 
     await openPortfolio([buildHolding(), buildHolding({ id: 'holding-2', coinId: 'solana' })]);
 
@@ -57,7 +58,7 @@ describe('Portfolio', () => {
 
   it('tags a total whose price is over two minutes old', async () => {
     const updatedAt = new Date(Date.now() - 121_000).toISOString();
-    fakeApi.setResponse('GET /coins', { items: [buildCoin({ updatedAt })], attribution: null });
+    serveCoins(buildCoin({ updatedAt }));
 
     await openPortfolio();
 

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Share } from 'react-native';
 import { toggleBalancesHidden } from '@/stores/preferences-store';
@@ -11,7 +11,8 @@ import {
 } from '../../dev/fake-api/fixtures/news';
 import { buildHolding } from '../../dev/fake-api/fixtures/portfolio';
 import { fakeApi } from '../../test/fake-api';
-import { pressButton, renderApp } from '../../test/render-app';
+import { renderApp } from '../../test/render-app';
+import { pressButton, pressControl } from '../../test/user-actions';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 
@@ -82,7 +83,7 @@ describe('Story', () => {
   ])('opens the article of the %s %s', async (role, name, expectedUrl) => {
     await renderApp({ path });
 
-    await userEvent.press(await screen.findByRole(role, { name }));
+    await pressControl(role, name);
 
     expect(openBrowserAsync).toHaveBeenCalledWith(expectedUrl);
   });

@@ -6,7 +6,13 @@ import type { WhaleTransfer } from '@/services/api/schema';
 import { buildPremiumUser } from '../../dev/fake-api/fixtures/account';
 import { buildWhaleTransfer, buildWhaleTransferDetail } from '../../dev/fake-api/fixtures/whales';
 import { fakeApi } from '../../test/fake-api';
-import { changeAppState, emitStreamMessage, pressButton, renderApp } from '../../test/render-app';
+import { emitStreamMessage, renderApp } from '../../test/render-app';
+import {
+  leaveAndResumeApp,
+  pressButton,
+  scrollPastRow,
+  selectOption,
+} from '../../test/user-actions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
@@ -38,10 +44,6 @@ async function launchFromPush(user = buildPremiumUser()) {
 async function emitMint() {
   setTransfers([MINT, DEPOSIT]);
   await emitStreamMessage({ event: 'changed', data: { topic: 'whales' } });
-}
-
-async function selectOption(name: string) {
-  await userEvent.press(screen.getByRole('radio', { name }));
 }
 
 async function scrollDown() {
@@ -91,8 +93,9 @@ describe('whale feed', () => {
     fakeApi.setResponder('GET /whales', ({ query }) =>
       query.cursor ? { items: [MINT], nextCursor: null } : { items: [DEPOSIT], nextCursor: 'next' },
     );
-
     await renderApp({ path: 'whales', user: buildPremiumUser() });
+
+    await scrollPastRow('1,250 BTC');
 
     expect(await screen.findByText('45,000,000 USDT')).toBeOnTheScreen();
   });
@@ -112,8 +115,7 @@ describe('whale feed', () => {
     setTransfers([]);
     fakeApi.setResponse('GET /me', buildPremiumUser({ isPremium: false }));
 
-    await changeAppState('background');
-    await changeAppState('active');
+    await leaveAndResumeApp();
 
     await waitFor(async () => expect(await readCache()).not.toContain(DEPOSIT.txHash));
   });

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { setImmediate as flushPromises } from 'node:timers/promises';
 import { getQueuedWrites, queueWrite, reloadQueue } from '../../test/holding-queue';
 import { clearHoldingQueue, markWriteRejected } from './holding-queue-store';
 import { clearUserState } from './user-state';
@@ -78,8 +77,7 @@ describe('the holding queue', () => {
     await queueWrite('create', {}, 'user-1');
     await queueWrite('create', {}, 'user-2');
 
-    clearUserState('user-1', reason);
-    await flushPromises();
+    await clearUserState('user-1', reason);
     await reloadQueue();
 
     expect(getQueuedWrites().map(({ userId }) => userId)).toEqual(userIds);

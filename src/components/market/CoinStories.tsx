@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StoryRows } from '@/components/news/StoryRows';
 import { QueryContent } from '@/components/ui/QueryContent';

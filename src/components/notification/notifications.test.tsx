@@ -2,12 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { buildUser } from '../../../dev/fake-api/fixtures/account';
 import { fakeApi } from '../../../test/fake-api';
-import {
-  changeAppState,
-  createTestServices,
-  pressButton,
-  renderApp,
-} from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
+import { createTestServices } from '../../../test/services';
+import { SESSION_EXPIRED } from '../../../test/session';
+import { leaveAndResumeApp, pressButton } from '../../../test/user-actions';
 
 const ALERT_PUSH = { title: 'Price alert', message: 'ETH is up', path: 'alert-events/event-1' };
 const EVENT_HEADING = { name: 'ETH rose above $3,000' };
@@ -40,9 +38,8 @@ describe('push token', () => {
     await renderAlerts(createServicesWithToken('token-1'));
     await waitFor(() => expect(getRegisteredTokens()).toHaveLength(1));
     await screen.findByText('No alerts yet');
-    fakeApi.setFailure('GET /alerts', { statusCode: 401, code: 'session_expired' });
-    await changeAppState('background');
-    await changeAppState('active');
+    fakeApi.setFailure('GET /alerts', SESSION_EXPIRED);
+    await leaveAndResumeApp();
     await pressButton('Sign in');
     fakeApi.setResponse('GET /alerts', { items: [], activeLimit: 3 });
 
@@ -129,10 +126,8 @@ describe('the notice of a denied permission', () => {
 
   it('clears on return once the permission is granted', async () => {
     const { push } = await renderDeniedNotice();
-    await changeAppState('background');
     push.setPermission('granted');
-
-    await changeAppState('active');
+    await leaveAndResumeApp();
 
     await waitFor(() => expect(screen.queryByText(/Notifications are off/)).not.toBeOnTheScreen());
   });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDisplayCurrency } from '@/hooks/market/useDisplayCurrency';
-import { type MoneyFormat } from '@/utils/format-money';
+import type { MoneyFormat } from '@/utils/format-money';
 
 /** States a USD threshold in the display currency. Returns undefined when that is USD. */
 export function useEquivalentHint(

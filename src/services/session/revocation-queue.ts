@@ -1,6 +1,6 @@
-import { ignoreErrorCodes } from '@/services/api/api-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 import type { ApiClient } from '../api/api-client';
+import { ignoreErrorCodes } from '../api/api-error';
 import type { TokenStore } from '../token-store/token-store';
 
 /** Keeps the token of each ended session until the server has revoked it, which stops its pushes. */

@@ -6,10 +6,10 @@ import { showCoinStories } from '@/stores/news-filter-store';
 import { useSessionStore } from '@/stores/session-store';
 import { useSnackbarStore } from '@/stores/snackbar-store';
 import { fakeApi } from '../../../test/fake-api';
+import { queueWrite } from '../../../test/holding-queue';
 import {
   createSignedInRuntime,
   findStorageKeys,
-  queueHoldingWrite,
   SESSION_EXPIRED,
   SESSION_UNKNOWN,
 } from '../../../test/session';
@@ -32,7 +32,7 @@ async function createFilledRuntime() {
   const persistence = { queryClient: runtime.queryClient, ...runtime.persistOptions };
   runtime.queryClient.setQueryData(['user', 'user-1', 'watchlist'], ['solana']);
   await persistQueryClientSave(persistence);
-  await queueHoldingWrite();
+  await queueWrite('create');
   showCoinStories('solana');
   return runtime;
 }
