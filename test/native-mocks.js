@@ -19,10 +19,7 @@ jest.mock('zustand', () => ({
   ...jest.requireActual('zustand'),
   create: require('./stores').createRecordedStore,
 }));
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-US', decimalSeparator: '.', digitGroupingSeparator: ',' }],
-  getCalendars: () => [{ uses24hourClock: true }],
-}));
+
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 // The sheet's own scrollables attach to native view handles, which the test renderer lacks.
 jest.mock('@gorhom/bottom-sheet', () => ({

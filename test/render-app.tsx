@@ -57,7 +57,8 @@ export async function emitPriceTick(tick: Pick<PriceTick, 'id' | 'priceUsd'> & P
   await emitStreamMessage({ event: 'prices', data: { ticks } });
 }
 
-configure({ asyncUtilTimeout: 10_000 });
+// With a cold cache, a query also waits for Babel to transform the modules of a new screen.
+configure({ asyncUtilTimeout: 45_000 });
 
 beforeEach(() => {
   AppState.currentState = 'active';
