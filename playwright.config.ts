@@ -53,8 +53,12 @@ const testServers: PlaywrightTestConfig['webServer'] = [
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/wait-for-sample-data.ts',
-  // The flows share one market, whose prices they pin.
-  workers: 1,
+  workers: 2,
+  projects: [
+    { name: 'accessibility', testMatch: 'accessibility.spec.ts' },
+    // The flows share one market, whose prices they pin.
+    { name: 'flows', testIgnore: 'accessibility.spec.ts', workers: 1 },
+  ],
   timeout: 60_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -34,7 +34,8 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // From iOS 26, a swipe anywhere goes back by default, which would take drags from charts.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

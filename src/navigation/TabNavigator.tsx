@@ -7,9 +7,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { AlertsScreen } from '@/screens/AlertsScreen';
@@ -20,6 +18,12 @@ import { PortfolioScreen } from '@/screens/PortfolioScreen';
 import type { TabParams } from './routes';
 
 const TAB_BAR_HEIGHT = 58;
+/** At 320 points, an equal share of the width is too narrow for these labels. */
+const MIN_TAB_WIDTHS: Partial<Record<keyof TabParams, number>> = {
+  Markets: 60,
+  Portfolio: 64,
+  Intelligence: 84,
+};
 
 const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Feed: Newspaper,
@@ -39,13 +43,22 @@ export function TabNavigator(): ReactNode {
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
+        tabBarItemStyle: { minWidth: MIN_TAB_WIDTHS[route.name] },
         tabBarLabelPosition: 'below-icon',
         tabBarAccessibilityLabel: t(`tabs.${route.name}`),
         tabBarIcon: ({ focused }) => (
           <Icon icon={TAB_ICONS[route.name]} size={22} color={focused ? 'accent' : 'textMuted'} />
         ),
         tabBarLabel: ({ focused }) => (
-          <TabLabel label={t(`tabs.${route.name}`)} isFocused={focused} />
+          <Text
+            size="xs"
+            font="medium"
+            color={focused ? 'accent' : 'textMuted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+          >
+            {t(`tabs.${route.name}`)}
+          </Text>
         ),
       })}
     >
@@ -57,27 +70,3 @@ export function TabNavigator(): ReactNode {
     </Tab.Navigator>
   );
 }
-
-function TabLabel({ label, isFocused }: { label: string; isFocused: boolean }): ReactNode {
-  return (
-    <View style={styles.labelFrame}>
-      <Text
-        size="xs"
-        font="medium"
-        color={isFocused ? 'accent' : 'textMuted'}
-        align="center"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1}
-        style={styles.label}
-      >
-        {label}
-      </Text>
-    </View>
-  );
-}
-
-// The longest label fits at 320 points only at this size, and only over the tab's own padding.
-const styles = StyleSheet.create({
-  labelFrame: { alignSelf: 'stretch', marginHorizontal: -5 },
-  label: { fontSize: 11 },
-});

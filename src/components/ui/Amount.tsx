@@ -45,7 +45,7 @@ export function Amount({
   return (
     <Text size={size} font={font} color={textColor} numberOfLines={1} adjustsFontSizeToFit>
       {sign}
-      <Text size={size} font={font} color={textColor ?? 'accent'}>
+      <Text size={size} font={font} color={textColor ?? 'accent'} adjustsFontSizeToFit>
         {symbol}
       </Text>
       {magnitude}

@@ -16,19 +16,19 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry, isCompact = false }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   const isNetworkError = hasErrorCode(error, 'network');
-  const content = {
-    icon: isNetworkError ? WifiOff : TriangleAlert,
-    message: getErrorMessage(error),
-    action: { label: t('retry'), onPress: onRetry },
-  };
+  const icon = isNetworkError ? WifiOff : TriangleAlert;
+  const title = t(isNetworkError ? 'errorState.offlineTitle' : 'errorState.title');
+  const action = { label: t('retry'), onPress: onRetry };
   if (isCompact) {
-    return <Notice {...content} />;
+    return <Notice icon={icon} message={title} action={action} />;
   }
   return (
     <EmptyState
       tone="warning"
-      title={t(isNetworkError ? 'errorState.offlineTitle' : 'errorState.title')}
-      {...content}
+      icon={icon}
+      title={title}
+      message={getErrorMessage(error)}
+      action={action}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -17,6 +18,7 @@ export function Field({
   hint,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text size="xs" font="medium" color="textSecondary">
@@ -24,7 +26,7 @@ export function Field({
       </Text>
       {children}
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" size="xs" color="negative">
+        <Text role="alert" size="xs" color="negative">
           {error}
         </Text>
       )}

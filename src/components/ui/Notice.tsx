@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import { type Tone, tones } from '@/styles/tokens';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -24,10 +25,11 @@ export function Notice({
   isFullWidth = false,
 }: NoticeProps): ReactNode {
   const { foreground } = tones[tone];
+  useAnnouncement(tone === 'negative' ? message : undefined);
   return (
     <Row gap="sm" style={styles.notice(tone, isFullWidth)}>
       {icon && <Icon icon={icon} size={18} color={foreground} />}
-      <Text role="alert" aria-live="polite" color={foreground} style={styles.message}>
+      <Text role="alert" color={foreground} style={styles.message}>
         {message}
       </Text>
       {action && <TextButton color={foreground} {...action} />}

@@ -18,32 +18,35 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  // Without the outer view, Yoga stretches the growing segments across a parent row.
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View>
       <View style={styles.outline} />
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={styles.segment(isSelected)}>
-              <Text
-                font={isSelected ? 'semibold' : 'medium'}
-                color={isSelected ? 'text' : 'textMuted'}
-                align="center"
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.label}
+              role="radio"
+              aria-label={option.label}
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.target}
+            >
+              <View style={styles.segment(isSelected)}>
+                <Text
+                  font={isSelected ? 'semibold' : 'medium'}
+                  color={isSelected ? 'text' : 'textMuted'}
+                  align="center"
+                >
+                  {option.label}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }

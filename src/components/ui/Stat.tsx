@@ -26,6 +26,6 @@ const styles = StyleSheet.create((theme) => ({
     maxWidth: '100%',
     alignItems: 'flex-start',
     gap: 2,
-    paddingRight: theme.spacing.xs,
+    paddingRight: theme.spacing.sm,
   },
 }));

@@ -31,13 +31,19 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
+  // With a fixed line height, iOS can shrink fitted text to 4 points (react-native#52642).
+  const hasLineHeight = props.adjustsFontSizeToFit !== true;
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(
         MAX_FONT_SCALE,
         MAX_SCALED_FONT_SIZE / textSizes[size].fontSize,
       )}
-      style={[styles.text(size, font, color, align), style]}
+      style={[
+        styles.text(size, font, color, align),
+        hasLineHeight && styles.lineHeight(size),
+        style,
+      ]}
       {...props}
     />
   );
@@ -46,10 +52,10 @@ export function Text({
 const styles = StyleSheet.create((theme) => ({
   text: (size: TextSize, font: FontName, color: ColorName, align: TextProps['align']) => ({
     fontSize: textSizes[size].fontSize,
-    lineHeight: textSizes[size].lineHeight,
     fontFamily: fontFamilies[font],
     color: theme.colors[color],
     textAlign: align,
     flexShrink: 1,
   }),
+  lineHeight: (size: TextSize) => ({ lineHeight: textSizes[size].lineHeight }),
 }));

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Announces each new `message` to screen readers. A native `Text` ignores `aria-live`. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message !== undefined) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}
