@@ -4,7 +4,7 @@ import type { Duplex } from 'node:stream';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { FakeUpstream } from './upstream-server.js';
 
-interface CannedResponse {
+export interface CannedResponse {
   status?: number;
   headers?: Record<string, string>;
   body?: string | Buffer;

@@ -1,4 +1,5 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { advanceClock } from './support/clock.js';
 import { setUpMarketApp } from './support/market.js';
 
 const { app, faults } = setUpMarketApp();
@@ -44,12 +45,11 @@ describe('GET /fiat-rates', () => {
     [23, { currency: 'EUR', unitsPerUsd: '0.5', unitsPerUsd24hAgo: '0.8' }],
     [24, { currency: 'EUR', unitsPerUsd: '0.5' }],
   ])('lists a rate %i hours after it changed as %j', async (elapsedHours, expectedRate) => {
-    vi.useFakeTimers({ toFake: ['Date'] });
     serveRates('2027-01-06', { USD: '1.25' });
     await pollRates();
     serveRates('2027-01-07', { USD: '2' });
     await pollRates();
-    vi.setSystemTime(Date.now() + elapsedHours * 3_600_000);
+    advanceClock({ hours: elapsedHours });
 
     const { items } = await pollRates();
 

@@ -1,9 +1,10 @@
 import { on, once } from 'node:events';
-import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 import { BroadcastService } from '../src/database/broadcast.service.js';
 import { serverMessageSchema } from '../src/stream/stream.schemas.js';
 import { TickCache } from '../src/stream/tick-cache.js';
+import { freezeClock } from './support/clock.js';
 import { BITCOIN, ETHEREUM, insertCoins } from './support/coins.js';
 import { applyQuote } from './support/prices.js';
 import { setUpTestApp } from './support/test-app.js';
@@ -69,7 +70,7 @@ describe('WebSocket /stream', () => {
   });
 
   it("answers a ping with the server's time", async () => {
-    vi.useFakeTimers({ toFake: ['Date'], now: new Date('2027-01-08T12:00:00Z') });
+    freezeClock('2027-01-08T12:00:00Z');
     const client = await connectClient();
 
     client.socket.send(PING_FRAME);

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { watchItems } from '../src/watchlist/watchlist.tables.js';
+import { advanceClock } from './support/clock.js';
 import { BITCOIN, insertCoins } from './support/coins.js';
 import { setUpTestApp } from './support/test-app.js';
 import { createUser, type TestUser } from './support/users.js';
@@ -34,6 +35,7 @@ async function fillWatchlist(itemCount: number) {
 describe('POST /watch', () => {
   it('keeps one coin in two quote currencies as two items', async () => {
     await postWatchItem({ quoteCurrency: 'USD' });
+    advanceClock({ seconds: 1 });
     await postWatchItem({ quoteCurrency: 'ETH' });
 
     expect(await listWatchItems(user)).toMatchObject([

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Chain } from '../../src/whales/assets.js';
+import { hashSeed } from '../seeded-values.js';
 import type { FakeUpstream } from '../upstream-server.js';
-import { hashSeed } from './transactions.js';
 
 const GENESIS_TIME_MS = Date.UTC(2025, 0, 1);
 const HEIGHT_DIGIT_COUNT = 8;
@@ -30,19 +30,11 @@ export interface BlockSchedule<Transaction> {
   buildTransactions(height: number): Transaction[];
 }
 
-interface FailureResponse {
-  statusCode: number;
-  headers?: Record<string, string>;
-  body?: unknown;
-}
-
 /**
  * A chain behind a JSON-RPC route. Without a schedule it starts with an empty block at height 0.
  * A block from `mineBlock` replaces the scheduled block of its height and is not persisted.
  */
 export abstract class FakeNode<Transaction> implements FakeUpstream {
-  /** While set, it is the answer to every request. */
-  failure: FailureResponse | null = null;
   private minedBlocks: Omit<FakeBlock<Transaction>, 'parentHash'>[] = [];
   protected abstract readonly chain: Chain;
 
@@ -54,10 +46,6 @@ export abstract class FakeNode<Transaction> implements FakeUpstream {
 
   registerRoutes(server: FastifyInstance): void {
     server.post(`/${this.chain}`, (request, reply) => {
-      if (this.failure) {
-        const { statusCode, headers = {}, body } = this.failure;
-        return reply.status(statusCode).headers(headers).send(body);
-      }
       if (!this.isAuthorized(request.headers.authorization)) {
         return reply.status(401).send();
       }
@@ -81,9 +69,8 @@ export abstract class FakeNode<Transaction> implements FakeUpstream {
     this.minedBlocks.splice(-blockCount, blockCount);
   }
 
-  resetState(): void {
+  dropAllMinedBlocks(): void {
     this.minedBlocks = [];
-    this.failure = null;
   }
 
   protected isAuthorized(_authorization: string | undefined): boolean {

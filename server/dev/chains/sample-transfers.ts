@@ -1,17 +1,18 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { EthereumAsset } from '../../src/whales/assets.js';
+import { getSeededInteger } from '../seeded-values.js';
 import type { BlockSchedule } from './fake-node.js';
 import {
   buildBitcoinTransfer,
   buildEthereumTransfer,
   type FakeBitcoinTransaction,
   type FakeEthereumTransaction,
-  hashSeed,
   type TransferOptions,
 } from './transactions.js';
 
 const ETHEREUM_BLOCKS_PER_TRANSFER = 5;
 const MIN_AMOUNT_FRACTION = 0.75;
+const AMOUNT_STEP_COUNT = 1e9;
 
 interface Template {
   /** Worth less than $150M, so that an end-to-end test can set a threshold that no sample reaches. */
@@ -78,9 +79,9 @@ export const ETHEREUM_SCHEDULE: BlockSchedule<FakeEthereumTransaction> = {
 
 /** Half of the amounts are round numbers, as on the real chains. */
 function sampleTransfer({ maxAmount, from, to }: Template, seed: string): TransferOptions {
-  const randomInteger = Number.parseInt(hashSeed(`${seed}:amount`).slice(0, 8), 16);
-  const fraction = MIN_AMOUNT_FRACTION + (1 - MIN_AMOUNT_FRACTION) * (randomInteger / 2 ** 32);
-  const significantDigits = randomInteger % 2 === 0 ? 2 : 9;
+  const step = getSeededInteger(`${seed}:amount`, 0, AMOUNT_STEP_COUNT);
+  const fraction = MIN_AMOUNT_FRACTION + (1 - MIN_AMOUNT_FRACTION) * (step / AMOUNT_STEP_COUNT);
+  const significantDigits = step % 2 === 0 ? 2 : 9;
   const amount = Number((maxAmount * fraction).toPrecision(significantDigits));
   return { amount: String(amount), from, to, seed };
 }

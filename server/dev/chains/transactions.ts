@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import Big from 'big.js';
 import type { z } from 'zod';
 import { ASSET_DEFINITIONS, type Chain, type EthereumAsset } from '../../src/whales/assets.js';
@@ -11,6 +11,7 @@ import type {
 } from '../../src/whales/chains/ethereum.schemas.js';
 import { BUILT_IN_ADDRESSES } from '../../src/whales/labels/built-in-wallets.js';
 import { BURN_LABEL, MINT_LABEL, UNKNOWN_LABEL } from '../../src/whales/labels/labels.js';
+import { hashSeed } from '../seeded-values.js';
 
 const CHANGE_BTC = 2.5;
 const FEE_BTC = 0.0001;
@@ -33,10 +34,6 @@ export interface TransferOptions {
   to?: string;
   /** Determines the hash and the unknown addresses. Random by default. */
   seed?: string;
-}
-
-export function hashSeed(seed: string): string {
-  return createHash('sha256').update(seed).digest('hex');
 }
 
 export function buildBitcoinOutput(

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { networkInterfaces } from 'node:os';
 import { compareDesc } from 'date-fns';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -83,7 +83,7 @@ export class FakeNewsFeeds implements FakeUpstream {
     const articles = [...this.publishedStories.flat(), ...listSampleArticles(new Date())]
       .filter((article) => article.publisher === publisher)
       .toSorted((first, second) => compareDesc(first.publishedAt, second.publishedAt));
-    const etag = `"${createHash('sha256').update(JSON.stringify(articles)).digest('hex')}"`;
+    const etag = `"${hash('sha256', JSON.stringify(articles))}"`;
     if (request.headers['if-none-match'] === etag) {
       return reply.code(304).send();
     }

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { subMinutes } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import headlines from './headlines.json' with { type: 'json' };
+import { getSeededInteger } from '../seeded-values.js';
 import { type Publisher, PUBLISHERS } from './publishers.js';
 
 export const BREAKING_PUBLISHER_COUNT = 3;
@@ -121,10 +121,6 @@ function getLatestSlot(series: Series, now: Date): number {
 function getSlotTime({ name, slotMinutes, offsetMinutes }: Series, slot: number): Date {
   const startMs = (slot * slotMinutes + offsetMinutes) * millisecondsInMinute;
   return new Date(startMs + getSeededInteger(name + slot, 0, MAX_JITTER_SECONDS) * 1000);
-}
-
-function getSeededInteger(seed: string, min: number, max: number): number {
-  return min + (createHash('sha256').update(seed).digest().readUInt32BE() % (max - min + 1));
 }
 
 function getCyclicItem<Item>(items: Item[], index: number): Item {

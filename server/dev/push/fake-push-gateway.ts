@@ -44,8 +44,6 @@ const pushRequestSchema = z.object({
 });
 
 const pushQuerySchema = z.object({ token: z.string(), after: z.coerce.number().int().default(0) });
-const failureSchema = z.object({ statusCode: z.int().min(400).max(599).nullable() });
-const rejectionSchema = z.object({ token: z.string(), error: z.string().optional() });
 
 interface DeliveredPush {
   sequence: number;
@@ -63,7 +61,6 @@ export class FakePushGateway implements FakeUpstream {
   requestCount = 0;
   /** Starts at the time, so that a client's `after` stays valid across a restart. */
   private lastSequence = Date.now();
-  private failure: { statusCode: number; headers: Record<string, string> } | null = null;
   private readonly errorsByToken = new Map<string, string>();
 
   registerRoutes(server: FastifyInstance): void {
@@ -75,15 +72,6 @@ export class FakePushGateway implements FakeUpstream {
         .map(({ sequence, title, message, path }) => ({ sequence, title, message, path }));
       return { items };
     });
-    server.post('/controls/pushes/failure', (request) => {
-      this.setFailure(failureSchema.parse(request.body).statusCode);
-      return {};
-    });
-    server.post('/controls/pushes/rejected-tokens', (request) => {
-      const { token, error } = rejectionSchema.parse(request.body);
-      this.rejectToken(token, error);
-      return {};
-    });
   }
 
   getEnvironment(baseUrl: string): Record<string, string> {
@@ -94,27 +82,18 @@ export class FakePushGateway implements FakeUpstream {
     return this.pushes.filter((push) => push.token === token);
   }
 
-  /** Answers every request with `statusCode`; null ends the failure. */
-  setFailure(statusCode: number | null, headers: Record<string, string> = {}): void {
-    this.failure = statusCode === null ? null : { statusCode, headers };
-  }
-
-  rejectToken(token: string, error = 'Unregistered'): void {
+  rejectToken(token: string, error: string): void {
     this.errorsByToken.set(token, error);
   }
 
   reset(): void {
     this.pushes = [];
     this.requestCount = 0;
-    this.failure = null;
     this.errorsByToken.clear();
   }
 
   private handlePushRequest(body: unknown, reply: FastifyReply): FastifyReply {
     this.requestCount += 1;
-    if (this.failure) {
-      return reply.status(this.failure.statusCode).headers(this.failure.headers).send('Failure');
-    }
     const request = pushRequestSchema.safeParse(body);
     if (!request.success) {
       return reply.status(400).send({ code: 400, message: z.prettifyError(request.error) });

@@ -1,4 +1,3 @@
-import { addMonths } from 'date-fns/addMonths';
 import { max } from 'date-fns/max';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -111,5 +110,7 @@ function parseAccount(request: FastifyRequest): string {
 }
 
 function startPeriod(productId: ProductId, startsAt: Date): Plan {
-  return { productId, expiresAt: addMonths(startsAt, PERIOD_MONTHS[productId]), willRenew: true };
+  const expiresAt = new Date(startsAt);
+  expiresAt.setUTCMonth(startsAt.getUTCMonth() + PERIOD_MONTHS[productId]);
+  return { productId, expiresAt, willRenew: true };
 }

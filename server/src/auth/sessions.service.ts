@@ -1,8 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { differenceInDays } from 'date-fns/differenceInDays';
-import { subDays } from 'date-fns/subDays';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { LRUCache } from 'lru-cache';
 import { ApiError } from '../api/api-error.js';
 import type { Database } from '../database/database.js';
@@ -11,7 +10,9 @@ import type { Principal } from './access.decorators.js';
 import { SessionsRepository } from './sessions.repository.js';
 
 const TOKEN_BYTES = 32;
-const MAX_IDLE_DAYS = 180;
+const MAX_IDLE_MS = 180 * millisecondsInDay;
+/** `lastUsedAt` is written at most this often, so most requests write nothing. */
+const LAST_USE_RESOLUTION_MS = millisecondsInDay;
 const MAX_CACHED_SESSION_COUNT = 20_000;
 const CACHED_SESSION_TTL_MS = 10 * millisecondsInMinute;
 
@@ -39,7 +40,8 @@ export class SessionsService implements OnModuleInit {
     this.jobs.registerRecurringJob({
       name: 'expire-push-tokens',
       intervalMs: millisecondsInHour,
-      run: () => this.repository.deletePushTokensIdleSince(subDays(new Date(), MAX_IDLE_DAYS)),
+      run: () =>
+        this.repository.deletePushTokensIdleSince(subMilliseconds(new Date(), MAX_IDLE_MS)),
     });
   }
 
@@ -66,11 +68,11 @@ export class SessionsService implements OnModuleInit {
 
     const { lastUsedAt, ...principal } = session;
     const now = new Date();
-    const idleDays = differenceInDays(now, lastUsedAt);
-    if (idleDays >= MAX_IDLE_DAYS) {
+    const idleMs = now.getTime() - lastUsedAt.getTime();
+    if (idleMs >= MAX_IDLE_MS) {
       return { principal: null, error: new ApiError('session_expired', 'The session has expired') };
     }
-    if (idleDays >= 1) {
+    if (idleMs >= LAST_USE_RESOLUTION_MS) {
       await this.repository.updateLastUsedAt(principal.sessionId, now);
     }
     return { principal };

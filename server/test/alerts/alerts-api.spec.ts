@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { alerts } from '../../src/alerts/alerts.tables.js';
-import { advanceClock, setUpAlerts } from '../support/alerts.js';
+import { setUpAlerts } from '../support/alerts.js';
+import { advanceClock } from '../support/clock.js';
 
 const fixture = setUpAlerts();
 

@@ -2,7 +2,8 @@ import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { announcedStories } from '../../src/notifications/notifications.tables.js';
 import { STORIES_STORED } from '../../src/stories/stories.events.js';
-import { advanceClock, setUpAlerts } from '../support/alerts.js';
+import { setUpAlerts } from '../support/alerts.js';
+import { advanceClock } from '../support/clock.js';
 import { insertStory } from '../support/stories.js';
 
 const fixture = setUpAlerts();

@@ -1,7 +1,8 @@
 import { sub, type Duration } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { pricePoints } from '../../src/prices/prices.tables.js';
-import { advanceClock, setUpAlerts } from '../support/alerts.js';
+import { setUpAlerts } from '../support/alerts.js';
+import { advanceClock } from '../support/clock.js';
 
 const fixture = setUpAlerts();
 

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { advanceClock, setUpAlerts } from '../support/alerts.js';
+import { setUpAlerts } from '../support/alerts.js';
+import { advanceClock } from '../support/clock.js';
 
 const fixture = setUpAlerts();
 

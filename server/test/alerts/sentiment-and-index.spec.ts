@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { FEAR_GREED_COMPUTED } from '../../src/indices/indices.events.js';
 import { fearGreedReadings } from '../../src/indices/indices.tables.js';
 import { STORIES_STORED } from '../../src/stories/stories.events.js';
-import { advanceClock, setUpAlerts } from '../support/alerts.js';
+import { setUpAlerts } from '../support/alerts.js';
+import { advanceClock } from '../support/clock.js';
 import { insertStory } from '../support/stories.js';
 
 const fixture = setUpAlerts();

@@ -1,7 +1,8 @@
 import { subSeconds } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { WHALE_TRANSFERS_STORED } from '../../src/whales/whales.events.js';
-import { advanceClock, setUpAlerts } from '../support/alerts.js';
+import { setUpAlerts } from '../support/alerts.js';
+import { advanceClock } from '../support/clock.js';
 import { insertCoins } from '../support/coins.js';
 import { insertWhaleTransfer } from '../support/whales.js';
 

@@ -1,6 +1,6 @@
-import { addDays } from 'date-fns/addDays';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { registerPushToken } from '../support/alerts.js';
+import { advanceClock, freezeClock } from '../support/clock.js';
 import { findTablesContaining } from '../support/database-search.js';
 import { setUpTestApp } from '../support/test-app.js';
 import { createSession, createUser, getUser, type TestUser } from '../support/users.js';
@@ -9,13 +9,9 @@ const app = setUpTestApp();
 let user: TestUser;
 
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-01-14T12:00:00Z') });
+  freezeClock('2026-01-14T12:00:00Z');
   user = await createUser(app);
 });
-
-function advanceDays(dayCount: number) {
-  vi.setSystemTime(addDays(new Date(), dayCount));
-}
 
 describe('a session', () => {
   it('does not store its token', async () => {
@@ -23,27 +19,27 @@ describe('a session', () => {
   });
 
   it('is valid after 179 idle days', async () => {
-    advanceDays(179);
+    advanceClock({ days: 179 });
 
     expect(await getUser(app, user)).toMatchObject({ id: user.id });
   });
 
   it('expires after 180 idle days', async () => {
-    advanceDays(180);
+    advanceClock({ days: 180 });
 
     expect(await getUser(app, user)).toMatchObject({ statusCode: 401, code: 'session_expired' });
   });
 
   it('is extended by use', async () => {
-    advanceDays(179);
+    advanceClock({ days: 179 });
     await getUser(app, user);
-    advanceDays(179);
+    advanceClock({ days: 179 });
 
     expect(await getUser(app, user)).toMatchObject({ id: user.id });
   });
 
   it('still answers session_expired years later, after a new sign-in', async () => {
-    advanceDays(1000);
+    advanceClock({ days: 1000 });
     await getUser(app, user);
     await app.runJob('expire-push-tokens');
     await createSession(app, user);
@@ -56,7 +52,7 @@ describe('a session', () => {
     [180, []],
   ])('after %i idle days has its push token in the tables %j', async (dayCount, expectedTables) => {
     const pushToken = await registerPushToken(app, user);
-    advanceDays(dayCount);
+    advanceClock({ days: dayCount });
 
     await app.runJob('expire-push-tokens');
 

@@ -1,10 +1,8 @@
-import { EventEmitter2 } from '@nestjs/event-emitter';
-import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { FakeStore } from '../../dev/store/fake-store.js';
-import {
-  PREMIUM_CHANGED,
-  type PremiumChangedEvent,
-} from '../../src/entitlements/entitlements.events.js';
+import { PREMIUM_CHANGED } from '../../src/entitlements/entitlements.events.js';
+import { freezeClock } from '../support/clock.js';
+import { spyOnEvent } from '../support/events.js';
 import { buildReceiptClaims, putReceipt } from '../support/receipts.js';
 import { setUpTestApp } from '../support/test-app.js';
 import { createUser, getUser, type TestUser } from '../support/users.js';
@@ -19,7 +17,7 @@ let user: TestUser;
 let otherUser: TestUser;
 
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date(NOW) });
+  freezeClock(NOW);
   user = await createUser(app);
   otherUser = await createUser(app);
 });
@@ -37,13 +35,6 @@ async function runExpiryAt(time: string) {
 
 async function isPremium(caller: TestUser) {
   return (await getUser(app, caller)).isPremium;
-}
-
-function spyOnPremiumChanged() {
-  const listener = vi.fn<(event: PremiumChangedEvent) => void>();
-  app.get(EventEmitter2).on(PREMIUM_CHANGED, listener);
-  onTestFinished(() => void app.get(EventEmitter2).off(PREMIUM_CHANGED, listener));
-  return listener;
 }
 
 describe('a receipt', () => {
@@ -165,7 +156,7 @@ describe('the expiry job', () => {
   it('continues after a failure for one user', async () => {
     await applyReceipt(user);
     await applyReceipt(otherUser, { sub: 'subscription-2' });
-    spyOnPremiumChanged().mockRejectedValueOnce(new Error('Listener failed'));
+    spyOnEvent(app, PREMIUM_CHANGED).mockRejectedValueOnce(new Error('Listener failed'));
 
     await runExpiryAt(EXPIRY);
 
@@ -175,7 +166,7 @@ describe('the expiry job', () => {
 
 describe('PREMIUM_CHANGED', () => {
   it('is emitted once per change of the flag', async () => {
-    const listener = spyOnPremiumChanged();
+    const listener = spyOnEvent(app, PREMIUM_CHANGED);
 
     await applyReceipt(user);
     await applyReceipt(user);
@@ -187,7 +178,7 @@ describe('PREMIUM_CHANGED', () => {
 
   it('is emitted for the user who loses a moved subscription', async () => {
     await applyReceipt(user);
-    const listener = spyOnPremiumChanged();
+    const listener = spyOnEvent(app, PREMIUM_CHANGED);
 
     await applyReceipt(otherUser);
 
@@ -198,7 +189,7 @@ describe('PREMIUM_CHANGED', () => {
 
   it('rolls the change back when a listener fails', async () => {
     await applyReceipt(user);
-    spyOnPremiumChanged().mockRejectedValue(new Error('Listener failed'));
+    spyOnEvent(app, PREMIUM_CHANGED).mockRejectedValue(new Error('Listener failed'));
 
     await runExpiryAt(EXPIRY);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { freezeClock } from '../support/clock.js';
 import { BITCOIN, insertCoins } from '../support/coins.js';
 import { buildHolding, insertHoldings } from '../support/holdings.js';
 import { setUpTestApp } from '../support/test-app.js';
@@ -11,7 +12,7 @@ const app = setUpTestApp();
 let user: TestUser;
 
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-01-14T11:30:00Z') });
+  freezeClock('2026-01-14T11:30:00Z');
   await insertCoins(app, BITCOIN);
   user = await createUser(app);
 });

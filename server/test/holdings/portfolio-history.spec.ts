@@ -1,7 +1,8 @@
 import { subHours } from 'date-fns/subHours';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import type { PortfolioHistory } from '../../src/holdings/history/portfolio-history.schemas.js';
 import { pricePoints } from '../../src/prices/prices.tables.js';
+import { freezeClock } from '../support/clock.js';
 import { BITCOIN, ETHEREUM, insertCoins } from '../support/coins.js';
 import { insertHoldings } from '../support/holdings.js';
 import { setUpTestApp } from '../support/test-app.js';
@@ -13,7 +14,7 @@ const app = setUpTestApp();
 let user: TestUser;
 
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['Date'], now: NOW });
+  freezeClock(NOW);
   await insertCoins(app, BITCOIN, ETHEREUM, { id: 'unpriced', priceUsd: null });
   user = await createUser(app);
 });

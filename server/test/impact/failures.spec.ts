@@ -6,7 +6,7 @@ import {
   insertTrailingWeek,
   setUpImpactTestApp,
 } from '../support/impact.js';
-import { insertHourlyPrices } from '../support/price-history.js';
+import { insertHourlyPrices } from '../support/prices.js';
 
 const UNAVAILABLE_BODY = { statusCode: 503, code: 'impact_unavailable' };
 

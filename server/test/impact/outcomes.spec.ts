@@ -1,12 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
-import {
-  getImpact,
-  getPremiumBody,
-  insertPredictedStory,
-  setUpImpactTestApp,
-} from '../support/impact.js';
-import { insertHourlyPrices } from '../support/price-history.js';
+import { getImpact, insertPredictedStory, setUpImpactTestApp } from '../support/impact.js';
+import { insertHourlyPrices } from '../support/prices.js';
 import { insertStory } from '../support/stories.js';
+import { getPremiumBody } from '../support/users.js';
 
 const { app } = setUpImpactTestApp();
 

@@ -8,13 +8,13 @@ import { storyCoins, storySources } from '../../src/stories/stories.tables.js';
 import {
   ESTIMATE,
   getImpact,
-  getPremiumBody,
   insertPredictedStory,
   insertTrailingWeek,
   setUpImpactTestApp,
 } from '../support/impact.js';
-import { insertHourlyPrices } from '../support/price-history.js';
+import { insertHourlyPrices } from '../support/prices.js';
 import { insertStory } from '../support/stories.js';
+import { getPremiumBody } from '../support/users.js';
 
 const { app, predictImpact } = setUpImpactTestApp();
 

@@ -1,6 +1,7 @@
 import supertest from 'supertest';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { ControllableImpactPredictor } from '../../dev/impact/controllable-impact-predictor.js';
+import { freezeClock } from '../support/clock.js';
 import { BITCOIN, insertCoins } from '../support/coins.js';
 import { getImpact, insertPredictedStory, insertTrailingWeek } from '../support/impact.js';
 import { setUpTestApp } from '../support/test-app.js';
@@ -10,7 +11,7 @@ const app = setUpTestApp({ impactPredictor, upstreams: [impactPredictor] });
 
 describe('PUT /controls/impact-predictor', () => {
   beforeEach(async () => {
-    vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-03-31T13:00:00Z') });
+    freezeClock('2026-03-31T13:00:00Z');
     await insertCoins(app, BITCOIN);
     await insertTrailingWeek(app, 'bitcoin');
   });

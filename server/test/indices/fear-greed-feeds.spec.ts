@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import type { FakeUpstream } from '../../dev/upstream-server.js';
+import { freezeClock } from '../support/clock.js';
 import { BITCOIN, insertCoins } from '../support/coins.js';
-import { insertDailyPrices } from '../support/price-history.js';
+import { insertDailyPrices } from '../support/prices.js';
 import { setUpTestApp } from '../support/test-app.js';
 
 const failingFeed: FakeUpstream = {
@@ -19,7 +20,7 @@ async function computeCurrentReading() {
 
 describe('Fear & Greed with a news feed', () => {
   beforeEach(async () => {
-    vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-03-30T09:00:00Z') });
+    freezeClock('2026-03-30T09:00:00Z');
     await insertCoins(app, BITCOIN);
     await insertDailyPrices(app, { endTime: '2026-03-30', pointCount: 270 });
   });

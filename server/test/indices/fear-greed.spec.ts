@@ -1,15 +1,16 @@
-import { EventEmitter2 } from '@nestjs/event-emitter';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { FEAR_GREED_COMPUTED } from '../../src/indices/indices.events.js';
+import { freezeClock } from '../support/clock.js';
 import { BITCOIN, insertCoins } from '../support/coins.js';
-import { insertDailyPrices } from '../support/price-history.js';
+import { spyOnEvent } from '../support/events.js';
+import { insertDailyPrices } from '../support/prices.js';
 import { insertStory } from '../support/stories.js';
 import { setUpTestApp } from '../support/test-app.js';
 
 const app = setUpTestApp();
 
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-03-31T09:00:00Z') });
+  freezeClock('2026-03-31T09:00:00Z');
   await insertCoins(app, BITCOIN);
 });
 
@@ -32,6 +33,11 @@ describe('Fear & Greed with complete price history', () => {
     const { history } = await computeFearGreed();
 
     expect(history).toHaveLength(31);
+  });
+
+  it('starts the history with the oldest reading', async () => {
+    const { history } = await computeFearGreed();
+
     expect(history[0]).toEqual({ date: '2026-03-01', value: 46, label: 'neutral' });
   });
 
@@ -92,8 +98,7 @@ describe('Fear & Greed with complete price history', () => {
   });
 
   it('emits FEAR_GREED_COMPUTED once a day', async () => {
-    const listener = vi.fn();
-    app.get(EventEmitter2).on(FEAR_GREED_COMPUTED, listener);
+    const listener = spyOnEvent(app, FEAR_GREED_COMPUTED);
 
     await computeFearGreed();
     await computeFearGreed();

@@ -1,4 +1,5 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { freezeClock } from '../support/clock.js';
 import { BITCOIN, ETHEREUM, insertCoins } from '../support/coins.js';
 import { insertStory } from '../support/stories.js';
 import { setUpTestApp } from '../support/test-app.js';
@@ -6,7 +7,7 @@ import { setUpTestApp } from '../support/test-app.js';
 const app = setUpTestApp();
 
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-03-31T12:00:00Z') });
+  freezeClock('2026-03-31T12:00:00Z');
   await insertCoins(app, BITCOIN, ETHEREUM, { id: 'solana', rank: 20 });
 });
 

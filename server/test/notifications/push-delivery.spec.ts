@@ -3,10 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { pushOutbox, pushTokens } from '../../src/notifications/notifications.tables.js';
 import { PushOutboxRepository } from '../../src/notifications/push-outbox.repository.js';
 import { PushOutboxService } from '../../src/notifications/push-outbox.service.js';
-import { advanceClock, registerPushToken, setUpAlerts } from '../support/alerts.js';
+import { registerPushToken, setUpAlerts } from '../support/alerts.js';
+import { advanceClock } from '../support/clock.js';
+import { getSourceHealth } from '../support/health.js';
 
 const fixture = setUpAlerts();
-const { app, gateway } = fixture;
+const { app, faults, gateway } = fixture;
 
 /** Runs delivery after each delay. */
 async function deliverAfter(delaysInSeconds: number[]) {
@@ -92,28 +94,28 @@ describe('delivery', () => {
 
 describe('a gateway outage', () => {
   it('is retried after 1, 2 and 4 seconds', async () => {
-    gateway.setFailure(503);
+    faults.setFault('/push/', { status: 503 });
     await fixture.fireAlert();
 
     await deliverAfter([0, 1, 1, 1, 1, 1, 1, 1]);
 
-    expect(gateway.requestCount).toBe(4);
+    expect(faults.affectedRequests).toHaveLength(4);
   });
 
   it('is not retried before Retry-After', async () => {
-    gateway.setFailure(429, { 'retry-after': '30' });
+    faults.setFault('/push/', { status: 429, headers: { 'retry-after': '30' } });
     await fixture.fireAlert();
 
     await deliverAfter([0, 29]);
 
-    expect(gateway.requestCount).toBe(1);
+    expect(faults.affectedRequests).toHaveLength(1);
   });
 
-  it.each([503, 200])('that answers %i with text loses no push', async (statusCode) => {
-    gateway.setFailure(statusCode);
+  it.each([503, 200])('that answers %i with text loses no push', async (status) => {
+    faults.setFault('/push/', { status, body: 'Failure' });
     await fixture.fireAlert();
     await deliverAfter([0, 600, 600]);
-    gateway.setFailure(null);
+    faults.clearFaults();
 
     await deliverAfter([64]);
 
@@ -121,15 +123,11 @@ describe('a gateway outage', () => {
   });
 
   it('shows in /health', async () => {
-    gateway.setFailure(503);
+    faults.setFault('/push/', { status: 503 });
     await fixture.fireAlert();
     await fixture.deliverPushes();
 
-    const response = await app.request().get('/health');
-
-    expect(response.body.sources).toContainEqual(
-      expect.objectContaining({ name: 'push-gateway', status: 'failing' }),
-    );
+    expect(await getSourceHealth(app, 'push-gateway')).toMatchObject({ status: 'failing' });
   });
 });
 

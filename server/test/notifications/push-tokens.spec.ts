@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { SessionsService } from '../../src/auth/sessions.service.js';
 import { pushTokens } from '../../src/notifications/notifications.tables.js';
 import { registerPushToken, setUpAlerts } from '../support/alerts.js';
-import { createUser } from '../support/users.js';
+import { createSession, createUser } from '../support/users.js';
 
 const fixture = setUpAlerts();
 const { app, gateway } = fixture;
@@ -52,7 +51,7 @@ describe('PUT /me/push-token', () => {
 
 describe('an alert push', () => {
   it('reaches each signed-in device', async () => {
-    const secondSession = { token: await app.get(SessionsService).createSession(fixture.user.id) };
+    const secondSession = await createSession(app, fixture.user);
     await registerPushToken(app, secondSession);
 
     await fixture.fireAlert();

@@ -2,6 +2,7 @@ import { afterEach, describe, expect, it } from 'vitest';
 import { FaultInjector } from '../../dev/fault-injector.js';
 import { FakeCatalog } from '../../dev/market/fake-catalog.js';
 import { SampleMarket } from '../../dev/market/sample-market.js';
+import { getSourceHealth } from '../support/health.js';
 import { setUpTestApp, type TestApp } from '../support/test-app.js';
 
 const faults = new FaultInjector();
@@ -11,8 +12,8 @@ afterEach(() => faults.clearFaults());
 
 async function readCatalogError(app: TestApp) {
   await app.runJob('poll-coin-catalog');
-  const response = await app.request().get('/health');
-  return response.body.sources.find(({ name }: { name: string }) => name === 'coin-catalog').error;
+  const { error } = await getSourceHealth(app, 'coin-catalog');
+  return error;
 }
 
 describe('the health routes', () => {

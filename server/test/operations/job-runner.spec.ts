@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { millisecondsInHour } from 'date-fns/constants';
 import { sql } from 'drizzle-orm';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { AdvisoryLockService } from '../../src/database/advisory-lock.service.js';
@@ -12,15 +13,13 @@ import {
 import { JobRunner } from '../../src/jobs/job-runner.js';
 import { setUpTestApp } from '../support/test-app.js';
 
-const HOUR_MS = 3_600_000;
-
 const app = setUpTestApp({ environment: { DATABASE_POOL_SIZE: '4' } });
 let runner: JobRunner;
 
 afterEach(() => runner.onModuleDestroy());
 
 function buildJob(name: string, run: RecurringJob['run'] = async () => {}, overrides = {}) {
-  return { name, intervalMs: HOUR_MS, run: vi.fn(run), ...overrides };
+  return { name, intervalMs: millisecondsInHour, run: vi.fn(run), ...overrides };
 }
 
 async function waitForAbort(signal: AbortSignal) {

@@ -2,7 +2,8 @@ import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { SourceHealthService } from '../../src/health/source-health.service.js';
 import { MetricsServer } from '../../src/metrics/metrics-server.js';
-import { advanceClock, setUpAlerts } from '../support/alerts.js';
+import { setUpAlerts } from '../support/alerts.js';
+import { advanceClock } from '../support/clock.js';
 import { setUpTestApp } from '../support/test-app.js';
 
 describe('without METRICS_PORT', () => {

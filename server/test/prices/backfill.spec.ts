@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { advanceClock } from '../support/clock.js';
 import { buildHolding } from '../support/holdings.js';
-import { advanceClock, setUpMarketApp } from '../support/market.js';
+import { setUpMarketApp } from '../support/market.js';
 import { getMaxSpacingMinutes, listStoredPoints } from '../support/prices.js';
 import { createUser } from '../support/users.js';
 
@@ -47,7 +48,7 @@ describe('backfill from the exchange', () => {
 
   it('fills the gap that downtime left', async () => {
     await backfillAfterTick();
-    advanceClock(3 * 3600);
+    advanceClock({ hours: 3 });
 
     await backfillAfterTick();
 
@@ -88,8 +89,16 @@ describe('backfill from the catalog', () => {
 
     await app.runJob('backfill-from-catalog');
 
-    const { items, isLoading } = await getHistory('eos');
-    expect({ pointCount: items.length, isLoading }).toEqual({ pointCount: 289, isLoading: false });
+    const { items } = await getHistory('eos');
+    expect(items).toHaveLength(289);
+  });
+
+  it('stops reporting a chart as loading once it is complete', async () => {
+    await getHistory('eos');
+
+    await app.runJob('backfill-from-catalog');
+
+    expect(await getHistory('eos')).toMatchObject({ isLoading: false });
   });
 
   it('loads the history of a held coin', async () => {
@@ -107,7 +116,7 @@ describe('backfill from the catalog', () => {
     faults.setFault('/tether/market_chart', { status: 500 });
     await app.runJob('backfill-from-catalog');
     faults.clearFaults();
-    advanceClock(10);
+    advanceClock({ seconds: 10 });
 
     await app.runJob('backfill-from-catalog');
 
@@ -119,7 +128,7 @@ describe('backfill from the catalog', () => {
 
     for (let attempt = 0; attempt < 3; attempt += 1) {
       await app.runJob('backfill-from-catalog');
-      advanceClock(60);
+      advanceClock({ seconds: 60 });
     }
 
     expect(await getHistory('tether')).toMatchObject({ isLoading: false });

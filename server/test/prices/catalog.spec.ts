@@ -1,14 +1,15 @@
 import { describe, expect, it } from 'vitest';
-import { alerts } from '../../src/alerts/alerts.tables.js';
+import { buildPriceAlert } from '../support/alerts.js';
+import { advanceClock } from '../support/clock.js';
 import { buildHolding } from '../support/holdings.js';
-import { advanceClock, setUpMarketApp } from '../support/market.js';
+import { setUpMarketApp } from '../support/market.js';
 import { insertPointSeries } from '../support/prices.js';
 import { createUser, type TestUser } from '../support/users.js';
 
 const { app, market, catalog, faults, getCoin, getSourceStatus } = setUpMarketApp();
 
 async function pollAfterOneMinute() {
-  advanceClock(60);
+  advanceClock({ seconds: 60 });
   await app.runJob('poll-coin-catalog');
 }
 
@@ -131,16 +132,10 @@ describe('a coin that leaves the top ranks', () => {
     watched: (user: TestUser) =>
       app.request(user).post('/watch').send({ coinId: 'eos', quoteCurrency: 'USD' }),
     alerted: (user: TestUser) =>
-      app.database.insert(alerts).values({
-        userId: user.id,
-        coinId: 'eos',
-        type: 'price_level',
-        operator: 'above',
-        threshold: '100',
-        repeat: 'once',
-        armedAt: new Date(),
-        createdAt: new Date(),
-      }),
+      app
+        .request(user)
+        .post('/alerts')
+        .send(buildPriceAlert({ coinId: 'eos' })),
   };
 
   async function pollWithoutEos() {

@@ -1,6 +1,7 @@
 import supertest from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { advanceClock, setUpMarketApp } from '../support/market.js';
+import { advanceClock } from '../support/clock.js';
+import { setUpMarketApp } from '../support/market.js';
 
 const { app, market, catalog, exchange, startSources, sendTickers, getCoin, getSourceStatus } =
   setUpMarketApp();
@@ -81,7 +82,7 @@ describe('a matched pair', () => {
 
   it('accepts a price that follows one dated in the future', async () => {
     await sendTickers(buildBitcoinTicker({ E: Date.UTC(2099, 0) }));
-    advanceClock(60);
+    advanceClock({ seconds: 60 });
 
     await sendTickers(buildBitcoinTicker({ c: '61000' }));
 
@@ -89,7 +90,7 @@ describe('a matched pair', () => {
   });
 
   it('has its last price confirmed while it is quiet', async () => {
-    advanceClock(150);
+    advanceClock({ seconds: 150 });
 
     await sendTickers();
 
@@ -104,7 +105,7 @@ describe('a matched pair', () => {
     'is $priceUsd after a catalog poll at 58000 and $silentSeconds s of silence',
     async ({ silentSeconds, priceUsd }) => {
       market.pinPrice('bitcoin', 58_000);
-      advanceClock(silentSeconds);
+      advanceClock({ seconds: silentSeconds });
 
       await app.runJob('poll-coin-catalog');
 
@@ -121,7 +122,7 @@ describe('a matched pair', () => {
   });
 
   it('is read from a combined stream frame', async () => {
-    advanceClock(1);
+    advanceClock({ seconds: 1 });
 
     exchange.sendFrame(
       JSON.stringify({ stream: '!miniTicker@arr', data: [buildBitcoinTicker({ c: '61000' })] }),
@@ -141,7 +142,7 @@ describe('a matched pair', () => {
   });
 
   it('takes exactly the price that the dev control pins', async () => {
-    advanceClock(1);
+    advanceClock({ seconds: 1 });
 
     await supertest(app.upstreamServer.baseUrl)
       .put('/controls/prices/bitcoin')

@@ -1,4 +1,5 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { freezeClock } from '../support/clock.js';
 import { BITCOIN, insertCoins } from '../support/coins.js';
 import { insertPointSeries } from '../support/prices.js';
 import { setUpTestApp } from '../support/test-app.js';
@@ -6,7 +7,7 @@ import { setUpTestApp } from '../support/test-app.js';
 const app = setUpTestApp();
 
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date('2027-01-08T12:00:30Z') });
+  freezeClock('2027-01-08T12:00:30Z');
   await insertCoins(app, BITCOIN);
 });
 

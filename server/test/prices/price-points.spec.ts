@@ -1,11 +1,11 @@
 import { EventEmitter, once } from 'node:events';
-import { EventEmitter2 } from '@nestjs/event-emitter';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { PRICES_UPDATED } from '../../src/prices/prices.events.js';
 import { PricesService } from '../../src/prices/prices.service.js';
 import { pricePoints } from '../../src/prices/prices.tables.js';
+import { advanceClock, freezeClock } from '../support/clock.js';
 import { BITCOIN, ETHEREUM, insertCoins } from '../support/coins.js';
-import { advanceClock } from '../support/market.js';
+import { spyOnEvent } from '../support/events.js';
 import {
   applyQuote,
   getMaxSpacingMinutes,
@@ -17,13 +17,13 @@ import { setUpTestApp } from '../support/test-app.js';
 const app = setUpTestApp();
 
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date('2027-01-08T12:00:30Z') });
+  freezeClock('2027-01-08T12:00:30Z');
   await insertCoins(app, BITCOIN, ETHEREUM);
 });
 
 describe('a new price', () => {
   it('records the previous price at each minute in between', async () => {
-    advanceClock(120);
+    advanceClock({ seconds: 120 });
 
     await applyQuote(app, { priceUsd: '61000' });
 
@@ -34,7 +34,7 @@ describe('a new price', () => {
   });
 
   it('records nothing within the same minute', async () => {
-    advanceClock(10);
+    advanceClock({ seconds: 10 });
 
     await applyQuote(app, { priceUsd: '61000' });
 
@@ -42,7 +42,7 @@ describe('a new price', () => {
   });
 
   it('does not carry the previous price across downtime', async () => {
-    advanceClock(3600);
+    advanceClock({ hours: 1 });
 
     await applyQuote(app, { priceUsd: '61000' });
 
@@ -50,9 +50,8 @@ describe('a new price', () => {
   });
 
   it('emits an event that names its coin', async () => {
-    const listener = vi.fn();
-    app.get(EventEmitter2).once(PRICES_UPDATED, listener);
-    advanceClock(1);
+    const listener = spyOnEvent(app, PRICES_UPDATED);
+    advanceClock({ seconds: 1 });
 
     await applyQuote(app, { priceUsd: '61000' });
 
@@ -61,10 +60,9 @@ describe('a new price', () => {
 
   it('shares one event with the other quotes that arrive while a listener runs', async () => {
     const gate = new EventEmitter();
-    const listener = vi.fn().mockReturnValueOnce(once(gate, 'open'));
-    app.get(EventEmitter2).on(PRICES_UPDATED, listener);
+    const listener = spyOnEvent(app, PRICES_UPDATED).mockReturnValueOnce(once(gate, 'open'));
     for (const priceUsd of ['61000', '62000', '63000']) {
-      advanceClock(1);
+      advanceClock({ seconds: 1 });
       await applyQuote(app, { priceUsd });
     }
 

@@ -2,6 +2,7 @@ import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { FakeNewsFeeds } from '../../dev/news/fake-news-feeds.js';
 import { listSampleArticles } from '../../dev/news/sample-stories.js';
+import { freezeClock } from '../support/clock.js';
 import { listStories } from '../support/stories.js';
 import { setUpTestApp } from '../support/test-app.js';
 
@@ -31,6 +32,7 @@ describe('the sample feeds', () => {
   });
 
   it('publish a breaking story on command', async () => {
+    freezeClock('2026-06-15T12:00:00Z');
     const title = 'Zephyrine exchange opens an office in Lisbon';
     await supertest(app.upstreamServer.baseUrl).post('/controls/stories').send({ title });
 

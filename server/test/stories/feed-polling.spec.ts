@@ -1,13 +1,13 @@
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { buildRss, setUpNewsApp } from '../support/feeds.js';
+import { getSourceHealth } from '../support/health.js';
 import { listStoryTitles } from '../support/stories.js';
 
 const { app, alpha, beta, pollFeeds } = setUpNewsApp();
 
-async function getAlphaHealth() {
-  const response = await app.request().get('/health');
-  return response.body.sources.find(({ name }: { name: string }) => name === 'news:1:127.0.0.1');
+function getAlphaHealth() {
+  return getSourceHealth(app, 'news:1:127.0.0.1');
 }
 
 describe('a working feed', () => {

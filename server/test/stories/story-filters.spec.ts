@@ -1,4 +1,5 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { freezeClock } from '../support/clock.js';
 import { BITCOIN, ETHEREUM, insertCoins } from '../support/coins.js';
 import { insertStories, insertStory, listStoryTitles } from '../support/stories.js';
 import { setUpTestApp } from '../support/test-app.js';
@@ -10,7 +11,7 @@ const app = setUpTestApp();
 let premiumUser: TestUser;
 
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-06-15T12:00:00Z') });
+  freezeClock('2026-06-15T12:00:00Z');
   await insertCoins(app, BITCOIN, ETHEREUM);
   premiumUser = await createUser(app, { isPremium: true });
 });

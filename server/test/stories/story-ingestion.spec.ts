@@ -1,8 +1,8 @@
-import { EventEmitter2 } from '@nestjs/event-emitter';
 import { describe, expect, it, vi } from 'vitest';
 import { BroadcastService } from '../../src/database/broadcast.service.js';
 import { STORIES_STORED } from '../../src/stories/stories.events.js';
 import { BITCOIN, insertCoins } from '../support/coins.js';
+import { spyOnEvent } from '../support/events.js';
 import { setUpNewsApp } from '../support/feeds.js';
 import { insertStory, listStories, listStoryTitles } from '../support/stories.js';
 
@@ -65,8 +65,7 @@ describe('a new item', () => {
   );
 
   it('is reported to listeners once', async () => {
-    const listener = vi.fn();
-    app.get(EventEmitter2).on(STORIES_STORED, listener);
+    const listener = spyOnEvent(app, STORIES_STORED);
     alpha.setItems({});
 
     await pollFeeds();
@@ -82,7 +81,7 @@ describe('a new item', () => {
 
     await pollFeeds();
 
-    await vi.waitFor(() => expect(listener).toHaveBeenCalled());
+    await expect.poll(() => listener).toHaveBeenCalled();
   });
 });
 

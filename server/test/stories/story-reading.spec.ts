@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { pricePoints } from '../../src/prices/prices.tables.js';
+import { freezeClock } from '../support/clock.js';
 import { BITCOIN, ETHEREUM, insertCoins } from '../support/coins.js';
 import { insertStories, insertStory, listStories, listStoryTitles } from '../support/stories.js';
 import { setUpTestApp } from '../support/test-app.js';
@@ -9,7 +10,7 @@ import { createUser } from '../support/users.js';
 const app = setUpTestApp();
 
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-06-15T12:00:00Z') });
+  freezeClock('2026-06-15T12:00:00Z');
   await insertCoins(app, BITCOIN, ETHEREUM);
 });
 

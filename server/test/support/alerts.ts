@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter2 } from '@nestjs/event-emitter';
-import { add, type Duration } from 'date-fns';
 import { eq } from 'drizzle-orm';
-import { beforeEach, vi } from 'vitest';
+import { beforeEach } from 'vitest';
+import { FaultInjector } from '../../dev/fault-injector.js';
 import { FakePushGateway } from '../../dev/push/fake-push-gateway.js';
 import type { Alert, AlertEvent } from '../../src/alerts/alerts.schemas.js';
 import { alerts } from '../../src/alerts/alerts.tables.js';
 import { coins } from '../../src/coins/coins.tables.js';
 import { PRICES_UPDATED } from '../../src/prices/prices.events.js';
+import { advanceClock, freezeClock } from './clock.js';
 import { BITCOIN, ETHEREUM, insertCoins } from './coins.js';
 import { setUpTestApp, type TestApp } from './test-app.js';
 import { createUser, type TestUser } from './users.js';
@@ -32,13 +33,14 @@ export async function registerPushToken(app: TestApp, user: { token: string }, o
 
 /** Drives alerts and pushes as one user, who is premium and has a push token unless replaced. */
 class AlertsFixture {
+  readonly faults = new FaultInjector();
   readonly gateway = new FakePushGateway();
   readonly app;
   user!: TestUser;
   pushToken!: string;
 
   constructor(environment: Record<string, string>) {
-    this.app = setUpTestApp({ upstreams: [this.gateway], environment });
+    this.app = setUpTestApp({ upstreams: [this.faults, this.gateway], environment });
   }
 
   async signInNewUser(overrides = {}) {
@@ -148,14 +150,11 @@ class AlertsFixture {
 export function setUpAlerts(environment = {}) {
   const fixture = new AlertsFixture(environment);
   beforeEach(async () => {
-    vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-03-10T12:00:00Z') });
+    freezeClock('2026-03-10T12:00:00Z');
+    fixture.faults.clearFaults();
     fixture.gateway.reset();
     await insertCoins(fixture.app, BITCOIN, ETHEREUM);
     await fixture.signInNewUser();
   });
   return fixture;
-}
-
-export function advanceClock(duration: Duration) {
-  vi.setSystemTime(add(new Date(), duration));
 }

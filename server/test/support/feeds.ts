@@ -1,19 +1,15 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { FastifyInstance } from 'fastify';
 import { beforeEach, vi } from 'vitest';
+import type { CannedResponse } from '../../dev/fault-injector.js';
 import type { FakeUpstream } from '../../dev/upstream-server.js';
+import { freezeClock } from './clock.js';
 import { setUpTestApp } from './test-app.js';
 
 const NOW = '2026-06-15T12:00:00.000Z';
 
 /** The XML inside each element of an item. An undefined element is left out. */
 export type ItemElements = Record<string, string | undefined>;
-
-interface StubResponse {
-  status?: number;
-  headers?: Record<string, string>;
-  body?: string | Buffer;
-}
 
 /** Builds the feed of `publisher`. By default an item is dated now and its link follows its title. */
 export function buildRss(items: ItemElements[], publisher = 'Alpha', channelXml = '') {
@@ -37,7 +33,7 @@ export function buildRss(items: ItemElements[], publisher = 'Alpha', channelXml 
 
 /** A feed that sends whatever response a test sets. */
 class StubFeed {
-  response: StubResponse = {};
+  response: CannedResponse = {};
   requestHeaders: IncomingHttpHeaders[] = [];
 
   constructor(private readonly publisher: string) {}
@@ -74,7 +70,7 @@ export function setUpNewsApp() {
   };
   const app = setUpTestApp({ upstreams: [createUpstream(Object.values(feeds))] });
   beforeEach(() => {
-    vi.useFakeTimers({ toFake: ['Date'], now: new Date(NOW) });
+    freezeClock(NOW);
     for (const feed of Object.values(feeds)) {
       feed.setItems();
       feed.requestHeaders = [];

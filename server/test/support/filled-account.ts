@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { beforeEach, vi } from 'vitest';
+import { beforeEach } from 'vitest';
 import { z } from 'zod';
 import { FakeIdentityProvider } from '../../dev/identity/fake-identity-provider.js';
 import { FakePushGateway } from '../../dev/push/fake-push-gateway.js';
@@ -8,6 +8,7 @@ import { FakeStore } from '../../dev/store/fake-store.js';
 import { sessions } from '../../src/auth/auth.tables.js';
 import { storyPushes } from '../../src/notifications/notifications.tables.js';
 import { buildPriceAlert, registerPushToken } from './alerts.js';
+import { freezeClock } from './clock.js';
 import { BITCOIN, ETHEREUM, insertCoins } from './coins.js';
 import { buildHolding } from './holdings.js';
 import { putReceipt } from './receipts.js';
@@ -123,7 +124,7 @@ class AccountFixture {
 export function setUpAccounts() {
   const fixture = new AccountFixture();
   beforeEach(async () => {
-    vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-01-14T12:00:00Z') });
+    freezeClock('2026-01-14T12:00:00Z');
     fixture.identity.appleAuth.isAvailable = true;
     await insertCoins(fixture.app, BITCOIN, ETHEREUM);
   });

@@ -1,11 +1,12 @@
 import { beforeEach, vi } from 'vitest';
 import type { ImpactPredictor } from '../../src/impact/impact-predictor.js';
 import type { ImpactEstimate } from '../../src/impact/impact.schemas.js';
+import { freezeClock } from './clock.js';
 import { BITCOIN, ETHEREUM, insertCoins } from './coins.js';
-import { insertHourlyPrices } from './price-history.js';
+import { insertHourlyPrices } from './prices.js';
 import { insertStory } from './stories.js';
 import { setUpTestApp, type TestApp } from './test-app.js';
-import { createUser } from './users.js';
+import { getPremiumBody } from './users.js';
 
 const PUBLISHED_AT = '2026-03-31T12:30:00Z';
 
@@ -21,7 +22,7 @@ export function setUpImpactTestApp() {
   const predictImpact = vi.fn<ImpactPredictor['predictImpact']>();
   const app = setUpTestApp({ impactPredictor: { predictImpact } });
   beforeEach(async () => {
-    vi.useFakeTimers({ toFake: ['Date'], now: new Date(PUBLISHED_AT) });
+    freezeClock(PUBLISHED_AT);
     predictImpact.mockReset().mockResolvedValue(ESTIMATE);
     await insertCoins(app, BITCOIN, ETHEREUM);
     await insertTrailingWeek(app, 'bitcoin');
@@ -39,11 +40,6 @@ export async function insertPredictedStory(app: TestApp, coinIds = ['bitcoin']) 
   const story = await insertStory(app, { coinIds, publishedAt: new Date(PUBLISHED_AT) });
   await app.runJob('predict-impact');
   return story.id;
-}
-
-export async function getPremiumBody(app: TestApp, path: string) {
-  const response = await app.request(await createUser(app, { isPremium: true })).get(path);
-  return response.body;
 }
 
 export function getImpact(app: TestApp, storyId: string) {

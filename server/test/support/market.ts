@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, vi } from 'vitest';
+import { afterEach, beforeEach, expect } from 'vitest';
 import { FaultInjector } from '../../dev/fault-injector.js';
 import { FakeCatalog } from '../../dev/market/fake-catalog.js';
 import { FakeExchange } from '../../dev/market/fake-exchange.js';
@@ -6,16 +6,13 @@ import { FakeFiatRates } from '../../dev/market/fake-fiat-rates.js';
 import { PriceControls } from '../../dev/market/price-controls.js';
 import { buildSampleCoins } from '../../dev/market/sample-coins.js';
 import { SampleMarket } from '../../dev/market/sample-market.js';
-import { SourceHealthService } from '../../src/health/source-health.service.js';
+import { advanceClock, freezeClock } from './clock.js';
+import { getSourceHealth } from './health.js';
 import { setUpTestApp } from './test-app.js';
 
 const START_TIME = '2027-01-08T12:00:30Z';
 /** Bitcoin and Ethereum are exchange-listed. EOS is neither that nor among the top 30. */
 const START_PRICES_USD = { bitcoin: 60_000, ethereum: 3000, tether: 1, eos: 2 };
-
-export function advanceClock(seconds: number) {
-  vi.setSystemTime(Date.now() + seconds * 1000);
-}
 
 /** Starts the app on the market fakes. Each test begins at `START_TIME` with `START_PRICES_USD`. */
 export function setUpMarketApp() {
@@ -30,7 +27,7 @@ export function setUpMarketApp() {
   let stopStream = async () => {};
 
   beforeEach(() => {
-    vi.useFakeTimers({ toFake: ['Date'], now: new Date(START_TIME) });
+    freezeClock(START_TIME);
     Object.entries(START_PRICES_USD).forEach(([id, priceUsd]) => market.pinPrice(id, priceUsd));
     faults.clearFaults();
     catalog.rowOverrides.clear();
@@ -56,13 +53,13 @@ export function setUpMarketApp() {
   }
 
   async function getSourceStatus(name: string) {
-    const sources = await app.get(SourceHealthService).listSources();
-    return sources.find((source) => source.name === name)?.status;
+    const { status } = await getSourceHealth(app, name);
+    return status;
   }
 
   /** Sends `rows` one second later, and waits until Ethereum's row of the same frame is stored. */
   async function sendTickers(...rows: unknown[]) {
-    advanceClock(1);
+    advanceClock({ seconds: 1 });
     const updatedAt = new Date().toISOString();
     exchange.sendFrame(JSON.stringify([...rows, exchange.buildTicker('ethereum')]));
     await expect.poll(() => getCoin('ethereum')).toMatchObject({ updatedAt });

@@ -1,11 +1,11 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { eq } from 'drizzle-orm';
 import { PricePointsRepository } from '../../src/prices/history/price-points.repository.js';
 import type { PriceQuote } from '../../src/prices/price-quote.js';
 import { PricesService } from '../../src/prices/prices.service.js';
 import { pricePoints } from '../../src/prices/prices.tables.js';
 import type { TestApp } from './test-app.js';
-
-const MINUTE_MS = 60_000;
 
 /** Stores a quote as if the exchange had sent it. Omitted fields are Bitcoin's, quoted now. */
 export function applyQuote(app: TestApp, overrides: Partial<PriceQuote> & { priceUsd: string }) {
@@ -19,15 +19,40 @@ export function applyQuote(app: TestApp, overrides: Partial<PriceQuote> & { pric
   return app.get(PricesService).applyQuotes([{ ...defaults, ...overrides }], 'exchange');
 }
 
+interface PriceSeriesOptions {
+  coinId?: string;
+  endTime: string | Date;
+  pointCount: number;
+  priceUsd?: string;
+}
+
+/** Inserts one constant price every `spacingMs` up to `endTime`, by default for Bitcoin. */
+function insertPrices(
+  app: TestApp,
+  { coinId = 'bitcoin', endTime, pointCount, priceUsd = '100' }: PriceSeriesOptions,
+  spacingMs: number,
+) {
+  const points = Array.from({ length: pointCount }, (_, index) => ({
+    ts: subMilliseconds(new Date(endTime), index * spacingMs),
+    priceUsd,
+  }));
+  return app.get(PricePointsRepository).insertMissingPoints(coinId, points);
+}
+
+export function insertDailyPrices(app: TestApp, options: PriceSeriesOptions) {
+  return insertPrices(app, options, millisecondsInDay);
+}
+
+export function insertHourlyPrices(app: TestApp, options: PriceSeriesOptions) {
+  return insertPrices(app, options, millisecondsInHour);
+}
+
 /** Inserts Bitcoin points at each multiple of `spacingMinutes` in the last `hourCount` hours. */
 export function insertPointSeries(app: TestApp, hourCount: number, spacingMinutes: number) {
-  const spacingMs = spacingMinutes * MINUTE_MS;
-  const lastTimeMs = Math.floor(Date.now() / spacingMs) * spacingMs;
-  const points = Array.from({ length: (hourCount * 60) / spacingMinutes }, (_, index) => ({
-    ts: new Date(lastTimeMs - index * spacingMs),
-    priceUsd: '50000',
-  }));
-  return app.get(PricePointsRepository).insertMissingPoints('bitcoin', points);
+  const spacingMs = spacingMinutes * millisecondsInMinute;
+  const endTime = new Date(Math.floor(Date.now() / spacingMs) * spacingMs);
+  const pointCount = (hourCount * 60) / spacingMinutes;
+  return insertPrices(app, { endTime, pointCount, priceUsd: '50000' }, spacingMs);
 }
 
 /** Returns the coin's points as `[ISO time, price]`, oldest first. */
@@ -42,9 +67,12 @@ export async function listStoredPoints(app: TestApp, coinId = 'bitcoin') {
 
 /** Returns the longest time without a point in the last `hourCount` hours. */
 export async function getMaxSpacingMinutes(app: TestApp, coinId: string, hourCount: number) {
-  const startMs = Date.now() - hourCount * 60 * MINUTE_MS;
+  const startMs = Date.now() - hourCount * millisecondsInHour;
   const points = await listStoredPoints(app, coinId);
   const pointTimesMs = points.map(([ts]) => Date.parse(ts)).filter((timeMs) => timeMs >= startMs);
   const timesMs = [startMs, ...pointTimesMs, Date.now()];
-  return Math.max(...timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]!)) / MINUTE_MS;
+  return (
+    Math.max(...timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]!)) /
+    millisecondsInMinute
+  );
 }

@@ -31,3 +31,9 @@ export async function getUser(app: TestApp, session: { token: string }) {
   const response = await app.request(session).get('/me');
   return response.body;
 }
+
+/** Returns the body of a GET request by a new premium user. */
+export async function getPremiumBody(app: TestApp, path: string) {
+  const response = await app.request(await createUser(app, { isPremium: true })).get(path);
+  return response.body;
+}

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { beforeEach } from 'vitest';
 import { FakeBitcoinNode } from '../../dev/chains/fake-bitcoin-node.js';
 import { FakeEthereumNode } from '../../dev/chains/fake-ethereum-node.js';
+import { FaultInjector } from '../../dev/fault-injector.js';
 import { getOnlyRow } from '../../src/database/rows.js';
 import { whaleTransfers } from '../../src/whales/whales.tables.js';
 import { setUpTestApp, type TestApp } from './test-app.js';
@@ -34,12 +35,14 @@ export async function insertWhaleTransfer(
 export function setUpScannerApp(environment: Record<string, string> = {}) {
   const bitcoin = new FakeBitcoinNode();
   const ethereum = new FakeEthereumNode();
-  const app = setUpTestApp({ upstreams: [bitcoin, ethereum], environment });
+  const faults = new FaultInjector();
+  const app = setUpTestApp({ upstreams: [faults, bitcoin, ethereum], environment });
   beforeEach(() => {
-    bitcoin.resetState();
-    ethereum.resetState();
+    bitcoin.dropAllMinedBlocks();
+    ethereum.dropAllMinedBlocks();
+    faults.clearFaults();
   });
-  return { app, bitcoin, ethereum };
+  return { app, bitcoin, ethereum, faults };
 }
 
 export function listStoredTransfers(app: TestApp) {

@@ -1,8 +1,9 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { FakeBitcoinNode } from '../../dev/chains/fake-bitcoin-node.js';
 import { buildBitcoinTransfer } from '../../dev/chains/transactions.js';
 import { FakePushGateway } from '../../dev/push/fake-push-gateway.js';
-import { advanceClock, registerPushToken } from '../support/alerts.js';
+import { registerPushToken } from '../support/alerts.js';
+import { advanceClock, freezeClock } from '../support/clock.js';
 import { BITCOIN, insertCoins } from '../support/coins.js';
 import { setUpTestApp } from '../support/test-app.js';
 import { createUser, type TestUser } from '../support/users.js';
@@ -20,8 +21,8 @@ async function listItems(path: string) {
 
 describe("a block with a transfer above an alert's threshold", () => {
   beforeEach(async () => {
-    vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-03-10T12:00:00Z') });
-    bitcoin.resetState();
+    freezeClock('2026-03-10T12:00:00Z');
+    bitcoin.dropAllMinedBlocks();
     gateway.reset();
     await insertCoins(app, BITCOIN);
     user = await createUser(app, { isPremium: true });

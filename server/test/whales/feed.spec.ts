@@ -2,17 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { subHours } from 'date-fns/subHours';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { setUpTestApp } from '../support/test-app.js';
-import { createUser } from '../support/users.js';
+import { createUser, getPremiumBody } from '../support/users.js';
 import { insertWhaleTransfer } from '../support/whales.js';
 
 const app = setUpTestApp({
   environment: { BITCOIN_EXPLORER_URL: 'https://explorer.example/tx/{hash}' },
 });
-
-async function getAsPremium(path: string) {
-  const response = await app.request(await createUser(app, { isPremium: true })).get(path);
-  return response.body;
-}
 
 function listAssets(page: { items: { asset: string }[] }) {
   return page.items.map(({ asset }) => asset);
@@ -42,14 +37,14 @@ describe('GET /whales', () => {
     ['coinId=bitcoin&minUsd=1000000', ['BTC']],
     ['from=2026-03-01T02:00:00Z&to=2026-03-01T03:00:00Z', ['WBTC', 'ETH']],
   ])('lists the matches of "%s", newest first', async (query, expectedAssets) => {
-    expect(listAssets(await getAsPremium(`/whales?${query}`))).toEqual(expectedAssets);
+    expect(listAssets(await getPremiumBody(app, `/whales?${query}`))).toEqual(expectedAssets);
   });
 
   it('pages through transfers that share a time without repeating one', async () => {
     await insertWhaleTransfer(app, { asset: 'DAI', ts: new Date('2026-03-01T04:00Z') });
 
-    const firstPage = await getAsPremium('/whales?limit=1');
-    const secondPage = await getAsPremium(`/whales?limit=1&cursor=${firstPage.nextCursor}`);
+    const firstPage = await getPremiumBody(app, '/whales?limit=1');
+    const secondPage = await getPremiumBody(app, `/whales?limit=1&cursor=${firstPage.nextCursor}`);
 
     expect([...listAssets(firstPage), ...listAssets(secondPage)].toSorted()).toEqual([
       'DAI',
@@ -65,7 +60,7 @@ describe('GET /whales', () => {
     ['to', '0000-01-01T00:00:00Z'],
     ['cursor', 'abc'],
   ])('rejects %s=%s by naming the field', async (field, value) => {
-    expect(await getAsPremium(`/whales?${field}=${value}`)).toMatchObject({
+    expect(await getPremiumBody(app, `/whales?${field}=${value}`)).toMatchObject({
       statusCode: 400,
       field,
     });
@@ -113,7 +108,7 @@ describe('GET /whales/:id', () => {
   ])('gives $6M of the volume %s as the share %s', async (volume24hUsd, volumeSharePct) => {
     const { id } = await insertWhaleTransfer(app, { usdValue: '6000000', volume24hUsd });
 
-    expect(await getAsPremium(`/whales/${id}`)).toMatchObject({ volumeSharePct });
+    expect(await getPremiumBody(app, `/whales/${id}`)).toMatchObject({ volumeSharePct });
   });
 
   it.each([
@@ -122,11 +117,11 @@ describe('GET /whales/:id', () => {
   ] as const)('links to the explorer configured for %s, if any', async (chain, explorerUrl) => {
     const { id } = await insertWhaleTransfer(app, { chain, txHash: 'abc' });
 
-    expect(await getAsPremium(`/whales/${id}`)).toMatchObject({ explorerUrl });
+    expect(await getPremiumBody(app, `/whales/${id}`)).toMatchObject({ explorerUrl });
   });
 
   it('answers 404 for an unknown id', async () => {
-    expect(await getAsPremium(`/whales/${randomUUID()}`)).toMatchObject({ statusCode: 404 });
+    expect(await getPremiumBody(app, `/whales/${randomUUID()}`)).toMatchObject({ statusCode: 404 });
   });
 
   it('rejects a free user', async () => {
@@ -149,7 +144,7 @@ describe('GET /whales/flows', () => {
   ])('counts a transfer from %s to %s as %j', async (fromLabel, toLabel, total) => {
     await insertWhaleTransfer(app, { fromLabel, toLabel, usdValue: '700000' });
 
-    expect(await getAsPremium('/whales/flows')).toMatchObject({ total });
+    expect(await getPremiumBody(app, '/whales/flows')).toMatchObject({ total });
   });
 
   it('sums each asset separately', async () => {
@@ -157,7 +152,7 @@ describe('GET /whales/flows', () => {
     await insertWhaleTransfer(app, { asset: 'BTC', usdValue: '800000.2' });
     await insertWhaleTransfer(app, { asset: 'ETH', usdValue: '900000' });
 
-    const { assets } = await getAsPremium('/whales/flows');
+    const { assets } = await getPremiumBody(app, '/whales/flows');
 
     expect(assets.slice(0, 3)).toMatchObject([
       { asset: 'BTC', inflowUsd: '1500000.3' },
@@ -170,7 +165,9 @@ describe('GET /whales/flows', () => {
     await insertWhaleTransfer(app, { usdValue: '700000', ts: subHours(new Date(), 23) });
     await insertWhaleTransfer(app, { usdValue: '800000', ts: subHours(new Date(), 25) });
 
-    expect(await getAsPremium('/whales/flows')).toMatchObject({ total: { inflowUsd: '700000' } });
+    expect(await getPremiumBody(app, '/whales/flows')).toMatchObject({
+      total: { inflowUsd: '700000' },
+    });
   });
 
   it('rejects a free user', async () => {

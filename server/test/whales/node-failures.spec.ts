@@ -1,58 +1,52 @@
-import { addSeconds } from 'date-fns/addSeconds';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, it } from 'vitest';
 import { buildBitcoinTransfer } from '../../dev/chains/transactions.js';
 import { scannedBlocks } from '../../src/whales/whales.tables.js';
+import { advanceClock } from '../support/clock.js';
+import { getSourceHealth } from '../support/health.js';
 import { setUpScannerApp } from '../support/whales.js';
 
-const { app, bitcoin } = setUpScannerApp();
+const { app, bitcoin, faults } = setUpScannerApp();
 
 // A successful scan resets the job's backoff for the next test.
 afterEach(async () => {
-  bitcoin.resetState();
+  faults.clearFaults();
+  bitcoin.dropAllMinedBlocks();
   await app.database.delete(scannedBlocks);
   await scanAfterSeconds(3600);
 });
 
 async function scanAfterSeconds(seconds: number) {
-  vi.setSystemTime(addSeconds(new Date(), seconds));
+  advanceClock({ seconds });
   await app.runJob('scan-bitcoin');
-}
-
-async function getSourceHealth() {
-  const response = await app.request().get('/health');
-  return response.body.sources.find(({ name }: { name: string }) => name === 'bitcoin');
 }
 
 describe('/health', () => {
   it.each([
-    [{ statusCode: 401 }, 'Request failed with status code 401'],
+    [{ status: 401 }, 'Request failed with status code 401'],
+    [{ status: 200, body: '<html>' }, 'getblockcount returned HTTP 200 without a JSON-RPC body'],
+    [{ status: 200, body: '{"result":null}' }, 'getblockcount returned no result'],
     [
-      { statusCode: 200, body: '<html>' },
-      'getblockcount returned HTTP 200 without a JSON-RPC body',
-    ],
-    [{ statusCode: 200, body: { result: null } }, 'getblockcount returned no result'],
-    [
-      { statusCode: 500, body: { result: null, error: { code: -28 } } },
+      { status: 500, body: '{"result":null,"error":{"code":-28}}' },
       'getblockcount failed with JSON-RPC error -28',
     ],
     [
-      { statusCode: 200, body: { error: { code: -1, message: 'bad key secret' } } },
+      { status: 200, body: '{"error":{"code":-1,"message":"bad key secret"}}' },
       'getblockcount failed with JSON-RPC error -1',
     ],
   ])('describes the response %j without quoting it', async (failure, error) => {
-    bitcoin.failure = failure;
+    faults.setFault('/bitcoin', failure);
 
     await app.runJob('scan-bitcoin');
 
-    expect(await getSourceHealth()).toMatchObject({ status: 'failing', error });
+    expect(await getSourceHealth(app, 'bitcoin')).toMatchObject({ status: 'failing', error });
   });
 
   it('reports a response over 64 MiB', async () => {
-    bitcoin.failure = { statusCode: 200, body: Buffer.alloc(64 * 1024 * 1024 + 1) };
+    faults.setFault('/bitcoin', { status: 200, body: Buffer.alloc(64 * 1024 * 1024 + 1) });
 
     await app.runJob('scan-bitcoin');
 
-    expect(await getSourceHealth()).toMatchObject({
+    expect(await getSourceHealth(app, 'bitcoin')).toMatchObject({
       error: 'maxContentLength size of 67108864 exceeded',
     });
   });
@@ -62,7 +56,7 @@ describe('/health', () => {
 
     await app.runJob('scan-bitcoin');
 
-    expect(await getSourceHealth()).toMatchObject({
+    expect(await getSourceHealth(app, 'bitcoin')).toMatchObject({
       error: 'No price of bitcoin is stored for 2026-03-01T12:00:00.000Z',
     });
   });
@@ -72,7 +66,7 @@ describe('/health', () => {
 
     await app.runJob('scan-bitcoin');
 
-    expect(await getSourceHealth()).toMatchObject({
+    expect(await getSourceHealth(app, 'bitcoin')).toMatchObject({
       error: "The node's tip 0 is far below the scanned height 900",
     });
   });
@@ -83,13 +77,13 @@ describe('retries', () => {
     [30, 'failing'],
     [60, 'ok'],
   ])('%i s into a Retry-After of 60 s, the source is %s', async (seconds, status) => {
-    bitcoin.failure = { statusCode: 429, headers: { 'retry-after': '60' } };
+    faults.setFault('/bitcoin', { status: 429, headers: { 'retry-after': '60' } });
     await scanAfterSeconds(0);
-    bitcoin.failure = null;
+    faults.clearFaults();
 
     await scanAfterSeconds(seconds);
 
-    expect(await getSourceHealth()).toMatchObject({ status });
+    expect(await getSourceHealth(app, 'bitcoin')).toMatchObject({ status });
   });
 
   it.each([
@@ -97,14 +91,14 @@ describe('retries', () => {
     [10, 1, 'failing'],
     [10, 10, 'ok'],
   ])('after %i failures and %i s, the source is %s', async (failureCount, seconds, status) => {
-    bitcoin.failure = { statusCode: 503 };
+    faults.setFault('/bitcoin', { status: 503 });
     for (let attempt = 0; attempt < failureCount; attempt += 1) {
       await scanAfterSeconds(0);
     }
-    bitcoin.failure = null;
+    faults.clearFaults();
 
     await scanAfterSeconds(seconds);
 
-    expect(await getSourceHealth()).toMatchObject({ status });
+    expect(await getSourceHealth(app, 'bitcoin')).toMatchObject({ status });
   });
 });

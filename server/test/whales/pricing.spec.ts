@@ -1,11 +1,11 @@
 import { addHours } from 'date-fns/addHours';
-import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { buildEthereumTransfer } from '../../dev/chains/transactions.js';
 import { pricePoints } from '../../src/prices/prices.tables.js';
 import type { EthereumAsset } from '../../src/whales/assets.js';
+import { advanceClock, freezeClock } from '../support/clock.js';
 import { BITCOIN, ETHEREUM, insertCoins } from '../support/coins.js';
 import { listStoredTransfers, setUpScannerApp } from '../support/whales.js';
 
@@ -14,7 +14,7 @@ const NOW = new Date('2026-03-01T12:00:00Z');
 const { app, ethereum } = setUpScannerApp();
 
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['Date'], now: NOW });
+  freezeClock(NOW);
   await insertCoins(
     app,
     BITCOIN,
@@ -29,7 +29,7 @@ async function mineAndScan(asset: EthereumAsset, amount: string, time = NOW) {
 }
 
 async function scanAfterMinutes(minutes: number) {
-  vi.setSystemTime(addMinutes(NOW, minutes));
+  advanceClock({ minutes });
   await app.runJob('scan-ethereum');
 }
 

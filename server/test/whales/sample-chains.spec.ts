@@ -1,15 +1,17 @@
 import { beforeEach, expect, it } from 'vitest';
 import { FakeChains } from '../../dev/chains/fake-chains.js';
 import { STABLECOIN_IDS } from '../../src/whales/assets.js';
+import { freezeClock } from '../support/clock.js';
 import { BITCOIN, ETHEREUM, insertCoins } from '../support/coins.js';
 import { setUpTestApp } from '../support/test-app.js';
 import { listStoredTransfers } from '../support/whales.js';
 
 const app = setUpTestApp({ upstreams: [new FakeChains()] });
 
-beforeEach(() =>
-  insertCoins(app, BITCOIN, ETHEREUM, ...STABLECOIN_IDS.map((id) => ({ id, priceUsd: '1' }))),
-);
+beforeEach(async () => {
+  freezeClock('2026-03-01T12:00:00Z');
+  await insertCoins(app, BITCOIN, ETHEREUM, ...STABLECOIN_IDS.map((id) => ({ id, priceUsd: '1' })));
+});
 
 function postCommand(command: object) {
   return fetch(`${app.upstreamServer.baseUrl}/controls/whales`, {

@@ -11,15 +11,20 @@ import { createApp } from '../../src/create-app.js';
 import { BroadcastService } from '../../src/database/broadcast.service.js';
 import { TrainedImpactPredictor } from '../../src/impact/trained-impact-predictor.js';
 import { WHALE_TRANSFERS_STORED } from '../../src/whales/whales.events.js';
+import { advanceClock, freezeClock } from '../support/clock.js';
 import { BITCOIN, ETHEREUM, insertCoins } from '../support/coins.js';
+import { spyOnEvent } from '../support/events.js';
 import { TestApp } from '../support/test-app.js';
 import { listStoredTransfers, setUpScannerApp } from '../support/whales.js';
 
-const { app, bitcoin, ethereum } = setUpScannerApp({
+const { app, bitcoin, ethereum, faults } = setUpScannerApp({
   EXCHANGE_WALLETS_FILE: fileURLToPath(new URL('exchange-wallets.csv', import.meta.url)),
 });
 
-beforeEach(() => insertCoins(app, BITCOIN, ETHEREUM));
+beforeEach(async () => {
+  freezeClock('2026-03-01T12:00:00Z');
+  await insertCoins(app, BITCOIN, ETHEREUM);
+});
 
 async function listAmounts() {
   const transfers = await listStoredTransfers(app);
@@ -107,6 +112,7 @@ describe.each([
   it('keeps the identity of a transfer that is mined again', async () => {
     await mineAndScan('1001');
     const [original] = await listStoredTransfers(app);
+    advanceClock({ seconds: 1 });
     node.dropBlocks(1);
     await mineAndScan('1');
 
@@ -128,9 +134,9 @@ describe.each([
 
   it('reads the blocks that were mined during an outage', async () => {
     await mineAndScan('1001');
-    node.failure = { statusCode: 503 };
+    faults.setFault('/', { status: 503 });
     await mineAndScan('1002');
-    node.failure = null;
+    faults.clearFaults();
 
     await mineAndScan('1003');
 
@@ -139,10 +145,9 @@ describe.each([
 
   it('awaits listeners once the transfers are committed', async () => {
     let amountsSeenByListener: string[] = [];
-    const listener = vi.fn().mockImplementation(async () => {
+    spyOnEvent(app, WHALE_TRANSFERS_STORED).mockImplementation(async () => {
       amountsSeenByListener = await listAmounts();
     });
-    app.get(EventEmitter2).once(WHALE_TRANSFERS_STORED, listener);
 
     await mineAndScan('1001');
 

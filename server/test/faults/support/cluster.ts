@@ -11,7 +11,7 @@ import { SampleMarket } from '../../../dev/market/sample-market.js';
 import { FakeNewsFeeds } from '../../../dev/news/fake-news-feeds.js';
 import { FakePushGateway } from '../../../dev/push/fake-push-gateway.js';
 import { startUpstreamServer, type UpstreamServer } from '../../../dev/upstream-server.js';
-import { healthSchema } from '../../../src/health/health.schemas.js';
+import { getSourceHealth } from '../../support/health.js';
 import { createTestDatabase, type TestDatabase } from '../../support/test-database.js';
 import { ClusterDatabase } from './cluster-database.js';
 import { ServerProcess } from './server-process.js';
@@ -85,9 +85,8 @@ export class Cluster {
     return this.getProcess(processName);
   }
 
-  async getSourceHealth(name: string) {
-    const response = await this.apis[0].request().get('/health');
-    return healthSchema.parse(response.body).sources.find((source) => source.name === name)!;
+  getSourceHealth(name: string) {
+    return getSourceHealth(this.apis[0], name);
   }
 
   /** Sends a tick that raises Ethereum by one dollar. */
