@@ -178,8 +178,8 @@ CREATE TABLE "cycle_index_readings" (
 CREATE TABLE "fear_greed_readings" (
 	"date" date PRIMARY KEY NOT NULL,
 	"value" integer NOT NULL,
-	"momentum" integer DEFAULT 50 NOT NULL,
-	"volatility" integer DEFAULT 50 NOT NULL,
+	"momentum" integer NOT NULL,
+	"volatility" integer NOT NULL,
 	"sentiment" integer,
 	"computed_at" timestamp (3) with time zone NOT NULL
 );

@@ -3,12 +3,12 @@ import { networkInterfaces } from 'node:os';
 import { compareDesc } from 'date-fns';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { BREAKING_PUBLISHER_COUNT } from '../../src/stories/ingestion/compose-story.js';
 import type { FakeUpstream } from '../upstream-server.js';
 import { type Publisher, PUBLISHERS } from './publishers.js';
 import { renderArticlePage, renderFeed } from './render-feed.js';
 import {
   type Article,
-  BREAKING_PUBLISHER_COUNT,
   createArticles,
   findSampleArticles,
   getHeadline,

@@ -1,10 +1,9 @@
 import { subMinutes } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import headlines from './headlines.json' with { type: 'json' };
+import { BREAKING_PUBLISHER_COUNT } from '../../src/stories/ingestion/compose-story.js';
 import { getSeededInteger } from '../seeded-values.js';
 import { type Publisher, PUBLISHERS } from './publishers.js';
-
-export const BREAKING_PUBLISHER_COUNT = 3;
 
 const MAX_JITTER_SECONDS = 360;
 const FIGURE_RANGE_PATTERN = /\{(\d+)-(\d+)\}/g;

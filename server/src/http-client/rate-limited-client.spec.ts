@@ -35,19 +35,19 @@ function occupyAllSlots() {
 
 describe('RateLimitedClient', () => {
   it('sends a polling request before the backfill requests that were waiting', async () => {
-    const controller = new AbortController();
-    const backfill = Promise.all(
-      Array.from({ length: 6 }, () => sendRequest('/ok', { signal: controller.signal })),
+    const sentPriorities: string[] = [];
+    const priorities = ['backfill', 'backfill', 'backfill', 'backfill', 'polling'];
+
+    await Promise.all(
+      priorities.map((priority) =>
+        sendRequest('/ok', {
+          priority,
+          transformRequest: () => void sentPriorities.push(priority),
+        }),
+      ),
     );
-    const polling = sendRequest('/ok', { priority: 'polling' });
 
-    const firstFinished = await Promise.race([
-      backfill.then(() => 'backfill'),
-      polling.then(() => 'polling'),
-    ]);
-    controller.abort();
-
-    expect(firstFinished).toBe('polling');
+    expect(sentPriorities).toEqual(['backfill', 'backfill', 'backfill', 'polling', 'backfill']);
   });
 
   it('stops waiting for a slot when the signal aborts', async () => {

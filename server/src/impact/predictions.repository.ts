@@ -75,15 +75,15 @@ export class PredictionsRepository {
 /** Yields null until a point at or just after the period's end shows that the history covers it. */
 function selectObservedChange(hourCount: number): SQL<string | null> {
   const endMinutes = hourCount * 60;
-  const startPrice = selectPriceAfter(0);
-  const endPrice = selectPriceAfter(endMinutes);
+  const startPrice = selectPriceAfterMinutes(0);
+  const endPrice = selectPriceAfterMinutes(endMinutes);
   return sql`(
-    CASE WHEN ${selectPriceAfter(endMinutes + PRICE_TOLERANCE_MINUTES)} IS NOT NULL
+    CASE WHEN ${selectPriceAfterMinutes(endMinutes + PRICE_TOLERANCE_MINUTES)} IS NOT NULL
     THEN trim_scale(round((${endPrice} / ${startPrice} - 1) * 100, 4)) END
   )`;
 }
 
-function selectPriceAfter(minuteCount: number): SQL<string | null> {
+function selectPriceAfterMinutes(minuteCount: number): SQL<string | null> {
   const time = sql`${impactPredictions.publishedAt} + make_interval(mins => ${minuteCount})`;
   return selectPriceAt(impactPredictions.coinId, time, PRICE_TOLERANCE_MINUTES);
 }

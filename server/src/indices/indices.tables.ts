@@ -5,8 +5,8 @@ import { timestamptz } from '../database/columns.js';
 export const fearGreedReadings = pgTable('fear_greed_readings', {
   date: date().primaryKey(),
   value: integer().notNull(),
-  momentum: integer().notNull().default(50),
-  volatility: integer().notNull().default(50),
+  momentum: integer().notNull(),
+  volatility: integer().notNull(),
   /** Null when the day before had too few stories. */
   sentiment: integer(),
   computedAt: timestamptz().notNull(),

@@ -56,8 +56,8 @@ export class StoriesRepository {
       .select({
         coinId: taggedCoinId,
         priceAtPublicationUsd: priceAtPublication,
-        priceAfter1hUsd: selectPriceAfter(1),
-        priceAfter24hUsd: selectPriceAfter(24),
+        priceAfter1hUsd: selectPriceAfterHours(1),
+        priceAfter24hUsd: selectPriceAfterHours(24),
       })
       .from(stories)
       .crossJoin(coinTags)
@@ -83,7 +83,7 @@ export class StoriesRepository {
 }
 
 /** The extra millisecond keeps a point at the publication time from also being the 1 h price. */
-function selectPriceAfter(hours: number): SQL<string | null> {
+function selectPriceAfterHours(hours: number): SQL<string | null> {
   const time = sql`${stories.publishedAt} + make_interval(hours => ${hours}, secs => 0.001)`;
   return selectPriceAt(taggedCoinId, time, PRICE_TOLERANCE_MINUTES);
 }

@@ -21,7 +21,8 @@ async function emitDailyIndices(...values: number[]) {
     advanceClock({ hours: 24 });
     const computedAt = new Date();
     const date = computedAt.toISOString().slice(0, 10);
-    await fixture.app.database.insert(fearGreedReadings).values({ date, value, computedAt });
+    const reading = { date, value, momentum: value, volatility: value, computedAt };
+    await fixture.app.database.insert(fearGreedReadings).values(reading);
     await fixture.emitEvent(FEAR_GREED_COMPUTED);
   }
 }

@@ -6,7 +6,7 @@ import type { NewStoryRow, StorySourceRow } from '../stories.tables.js';
 import type { CoinCatalog } from './coin-catalog.js';
 import { isRecentEnoughToPush } from './item-rules.js';
 
-const BREAKING_PUBLISHER_COUNT = 3;
+export const BREAKING_PUBLISHER_COUNT = 3;
 const BREAKING_WINDOW_MS = millisecondsInHour;
 const MAX_BREAKING_COIN_RANK = 20;
 const SCORE_DECIMAL_PLACES = 3;
