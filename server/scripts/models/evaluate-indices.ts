@@ -15,9 +15,6 @@ import {
 } from './forecast-metrics.js';
 import { readCsv } from './read-csv.js';
 
-/** The Fear & Greed momentum weights were fitted on the days before this one. */
-const FIT_END_DATE = '2022-01-01';
-
 const TOP_PHASES: CyclePhase[] = ['late_bull', 'distribution'];
 const EXPECTED_PHASES_BY_DATE: Record<string, CyclePhase[]> = {
   '2017-12-16': TOP_PHASES,
@@ -37,15 +34,11 @@ export function evaluateFearGreed(directory: string): string[] {
   const referenceRows = readCsv(directory, 'fear_greed_alternative_me.csv', referenceRowSchema);
   const pairs = referenceRows.map(({ date, value }) => {
     const closes = requireClosesBefore(series, date, FEAR_GREED_WINDOW_DAYS);
-    return { date, actual: calculateFearGreed(closes, null).value, expected: value };
+    return { actual: calculateFearGreed(closes, null).value, expected: value };
   });
-  const fittedPairs = pairs.filter(({ date }) => date < FIT_END_DATE);
-  const laterPairs = pairs.filter(({ date }) => date >= FIT_END_DATE);
   return [
     'Fear & Greed: the price part against the alternative.me index',
-    `  before ${FIT_END_DATE} (fitted): ${reportAgreement(fittedPairs)}`,
-    `  from ${FIT_END_DATE} (not fitted): ${reportAgreement(laterPairs)}`,
-    `  all: ${reportAgreement(pairs)}`,
+    `  ${reportAgreement(pairs)}`,
   ];
 }
 

@@ -43,10 +43,10 @@ describe('calculateFearGreed', () => {
   });
 
   it.each([
-    [-1, 39],
-    [0, 47],
-    [1, 54],
-    [null, 46],
+    [-1, 42],
+    [0, 49],
+    [1, 57],
+    [null, 49],
   ])('rounds a constant price with a mean sentiment of %s to %i', (sentiment, expectedValue) => {
     const closes = buildCloses(() => 0);
 

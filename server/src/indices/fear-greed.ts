@@ -13,12 +13,9 @@ type FearGreedLabel = (typeof FEAR_GREED_LABELS)[number];
 /** How many daily closes one reading needs. */
 export const FEAR_GREED_WINDOW_DAYS = 270;
 
-const MOMENTUM_BIAS = -0.44;
-const MOMENTUM_TERMS = [
-  { windowDays: 30, weight: 0.1 },
-  { windowDays: 90, weight: 0.1 },
-  { windowDays: FEAR_GREED_WINDOW_DAYS, weight: 0.03 },
-];
+const MOMENTUM_WINDOWS_DAYS = [30, 90, FEAR_GREED_WINDOW_DAYS];
+/** Bitcoin's median from 2012 to 2026, so that a typical day scores 50. */
+const MEDIAN_Z_SCORE = 0.33;
 
 const VOLATILITY_WINDOW_DAYS = 30;
 /** Keeps momentum finite when the price is constant. */
@@ -85,11 +82,12 @@ function scoreMomentum(closes: number[], dailyVolatility: number): number {
   if (lastClose === undefined) {
     throw new Error('closes must not be empty');
   }
-  let logit = MOMENTUM_BIAS;
-  for (const { windowDays, weight } of MOMENTUM_TERMS) {
-    const meanClose = calculateMean(closes.slice(-windowDays));
-    logit += (weight * Math.log(lastClose / meanClose)) / dailyVolatility;
-  }
+  const zScores = MOMENTUM_WINDOWS_DAYS.map((windowDays) => {
+    const logDistance = Math.log(lastClose / calculateMean(closes.slice(-windowDays)));
+    const randomWalkDeviation = dailyVolatility * Math.sqrt(windowDays / 3);
+    return logDistance / randomWalkDeviation;
+  });
+  const logit = calculateMean(zScores) - MEDIAN_Z_SCORE;
   return Math.round(100 / (1 + Math.exp(-logit)));
 }
 

@@ -38,7 +38,7 @@ describe('Fear & Greed with complete price history', () => {
   it('starts the history with the oldest reading', async () => {
     const { history } = await computeFearGreed();
 
-    expect(history[0]).toEqual({ date: '2026-03-01', value: 46, label: 'neutral' });
+    expect(history[0]).toEqual({ date: '2026-03-01', value: 49, label: 'neutral' });
   });
 
   it("gives a guest today's three components", async () => {
@@ -48,9 +48,9 @@ describe('Fear & Greed with complete price history', () => {
 
     expect(current).toEqual({
       date: '2026-03-31',
-      value: 54,
-      label: 'neutral',
-      components: { momentum: 39, volatility: 100, sentiment: 100 },
+      value: 57,
+      label: 'greed',
+      components: { momentum: 42, volatility: 100, sentiment: 100 },
     });
   });
 
@@ -72,7 +72,7 @@ describe('Fear & Greed with complete price history', () => {
 
     const { current } = await computeFearGreed();
 
-    expect(current.value).toBe(46);
+    expect(current.value).toBe(49);
   });
 
   it('fills the days that were missed', async () => {
