@@ -72,8 +72,9 @@ export class FaultInjector implements FakeUpstream {
       socket.cork();
       this.events.once('cleared', () => socket.uncork());
     } else {
-      const { status = 200 } = fault;
-      socket.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n\r\n`);
+      const { status = 200, headers = {} } = fault;
+      const headerLines = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);
+      socket.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${headerLines.join('')}\r\n`);
     }
   }
 

@@ -1,6 +1,5 @@
-import { AxiosError } from 'axios';
-import { describe, expect, it } from 'vitest';
-import { calculateBackoffMs, getRetryAfterMs } from './backoff.js';
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import { calculateBackoffMs, parseRetryAfterMs } from './backoff.js';
 
 describe('calculateBackoffMs', () => {
   it.each([
@@ -14,16 +13,19 @@ describe('calculateBackoffMs', () => {
   });
 });
 
-describe('getRetryAfterMs', () => {
+describe('parseRetryAfterMs', () => {
+  afterEach(() => vi.useRealTimers());
+
   it.each([
     ['30', 30_000],
     ['999999999', 60_000],
+    ['Mon, 15 Jun 2026 12:00:30 GMT', 30_000],
+    ['Mon, 15 Jun 2026 11:00:00 GMT', 0],
     ['soon', 0],
     [undefined, 0],
   ])('reads the header %j as %i ms', (header, expectedMs) => {
-    const response = { headers: { 'retry-after': header } };
-    const error = Object.assign(new AxiosError(), { response });
+    vi.setSystemTime('2026-06-15T12:00:00Z');
 
-    expect(getRetryAfterMs(error, 60_000)).toBe(expectedMs);
+    expect(parseRetryAfterMs(header, 60_000)).toBe(expectedMs);
   });
 });

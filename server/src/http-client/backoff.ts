@@ -1,5 +1,4 @@
 import axios from 'axios';
-import { retryAfter } from 'axios-retry';
 
 interface BackoffRange {
   initialDelayMs: number;
@@ -16,5 +15,16 @@ export function calculateBackoffMs(
 
 /** Returns the delay, up to `maxDelayMs`, that a failed request's Retry-After asks for, or 0. */
 export function getRetryAfterMs(error: unknown, maxDelayMs: number): number {
-  return axios.isAxiosError(error) ? Math.min(retryAfter(error), maxDelayMs) : 0;
+  const response = axios.isAxiosError(error) ? error.response : undefined;
+  return parseRetryAfterMs(response?.headers['retry-after'], maxDelayMs);
+}
+
+/** Reads a Retry-After `header`, which holds seconds or a date. Anything else gives 0. */
+export function parseRetryAfterMs(header: unknown, maxDelayMs: number): number {
+  if (typeof header !== 'string') {
+    return 0;
+  }
+  const seconds = Number(header);
+  const delayMs = Number.isNaN(seconds) ? Date.parse(header) - Date.now() : seconds * 1000;
+  return delayMs > 0 ? Math.min(delayMs, maxDelayMs) : 0;
 }

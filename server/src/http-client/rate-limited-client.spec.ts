@@ -1,7 +1,8 @@
 import { fastify } from 'fastify';
 import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { z } from 'zod';
-import { RateLimitedClient, SourceThrottledError } from './rate-limited-client.js';
+import { RateLimitedClient } from './rate-limited-client.js';
+import { SourceThrottledError } from './source-throttled-error.js';
 
 const server = fastify();
 server.get('/ok', () => ({}));

@@ -1,14 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import axios from 'axios';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import PQueue from 'p-queue';
 import { z } from 'zod';
 import { getRetryAfterMs } from './backoff.js';
 import { requestJson, type UpstreamRequest } from './http-client.js';
+import { MAX_THROTTLING_MS, SourceThrottledError } from './source-throttled-error.js';
 
 const BURST_REQUEST_COUNT = 3;
 const DEFAULT_RETRY_AFTER_MS = 60_000;
-const MAX_RETRY_AFTER_MS = millisecondsInDay;
 /** An exchange answers 418 to an address that ignored a 429. */
 const THROTTLING_STATUSES = [418, 429];
 const QUEUE_PRIORITIES = { polling: 1, backfill: 0 };
@@ -19,12 +19,6 @@ const throttlingBodySchema = z.object({ status: z.object({ error_code: z.literal
 interface PrioritizedRequest extends UpstreamRequest {
   priority: keyof typeof QUEUE_PRIORITIES;
   signal: AbortSignal;
-}
-
-export class SourceThrottledError extends Error {
-  constructor(retryAtMs: number) {
-    super(`The source throttles requests until ${new Date(retryAtMs).toISOString()}`);
-  }
 }
 
 /** Paces this process's requests to one source, and sends none while the source throttles. */
@@ -45,7 +39,7 @@ export class RateLimitedClient {
       throw new SourceThrottledError(this.retryAtMs);
     }
     const body = await requestJson(upstreamRequest, z.unknown()).catch((error: unknown) => {
-      const retryAfterMs = getRetryAfterMs(error, MAX_RETRY_AFTER_MS);
+      const retryAfterMs = getRetryAfterMs(error, MAX_THROTTLING_MS);
       if (retryAfterMs > 0) {
         throw this.suspendRequests(retryAfterMs);
       }

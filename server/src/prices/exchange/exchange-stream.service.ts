@@ -5,6 +5,7 @@ import type { AppConfig } from '../../config/app-config.js';
 import { InjectConfig } from '../../config/config.module.js';
 import { SourceHealthService } from '../../health/source-health.service.js';
 import { calculateBackoffMs } from '../../http-client/backoff.js';
+import { SourceThrottledError } from '../../http-client/source-throttled-error.js';
 import { JobRegistry } from '../../jobs/job-registry.js';
 import { PricesService } from '../prices.service.js';
 import { ExchangePairsService, type PairMapping } from './exchange-pairs.service.js';
@@ -22,6 +23,8 @@ const MIN_STABLE_DURATION_MS = 30_000;
 /** Holds the exchange stream in the one process that has the job's lock. */
 @Injectable()
 export class ExchangeStreamService implements OnModuleInit {
+  private retryAtMs = 0;
+
   constructor(
     @InjectConfig() private readonly config: AppConfig,
     private readonly source: PriceStreamSource,
@@ -43,15 +46,21 @@ export class ExchangeStreamService implements OnModuleInit {
     }
   }
 
-  /** Ends by throwing when `signal` aborts. */
+  /**
+   * Throws when `signal` aborts. Returns while the exchange throttles this process, which releases
+   * the job's lock to a worker that may have another IP address.
+   */
   private async streamWithReconnect(signal: AbortSignal): Promise<void> {
     let failureCount = 0;
-    while (true) {
+    while (Date.now() >= this.retryAtMs) {
       const startedAtMs = Date.now();
       try {
         await this.consumeStream(signal);
       } catch (error) {
         signal.throwIfAborted();
+        if (error instanceof SourceThrottledError) {
+          this.retryAtMs = error.retryAtMs;
+        }
         await this.health.recordFailure(SOURCE_NAME, error);
       }
       const wasStable = Date.now() - startedAtMs > MIN_STABLE_DURATION_MS;

@@ -33,7 +33,8 @@ export abstract class PriceStreamSource {
   abstract listCandles(query: CandleQuery, signal: AbortSignal): Promise<Candle[]>;
   /**
    * Opens one connection and yields the newest ticker of each pair that changed since the last
-   * batch. Throws when the connection closes or goes silent, or when `signal` aborts.
+   * batch. Throws when the connection closes or goes silent, or when `signal` aborts. A refusal
+   * with Retry-After throws `SourceThrottledError`.
    */
   abstract streamTickers(signal: AbortSignal): AsyncIterable<Ticker[]>;
 }

@@ -17,4 +17,13 @@ describe('readTickerStream', () => {
 
     await expect(firstBatch).rejects.toThrow('The stream sent no ticker for 20000 ms');
   });
+
+  it('names the status of a refused handshake', async () => {
+    const { server, url } = await startSocketServer();
+    server.shouldHandle = () => false;
+
+    const batches = readTickerStream(url, new AbortController().signal);
+
+    await expect(batches[Symbol.asyncIterator]().next()).rejects.toThrow('status code 400');
+  });
 });

@@ -1,5 +1,11 @@
 import { EventEmitter, once } from 'node:events';
+import type { IncomingMessage } from 'node:http';
 import { WebSocket } from 'ws';
+import { parseRetryAfterMs } from '../../http-client/backoff.js';
+import {
+  MAX_THROTTLING_MS,
+  SourceThrottledError,
+} from '../../http-client/source-throttled-error.js';
 import { parseJsonFrame } from '../../stream/parse-json-frame.js';
 import { tickerFrameSchema } from './exchange.schemas.js';
 import { mergeTickers } from './latest-tickers.js';
@@ -25,6 +31,9 @@ export async function* readTickerStream(url: string, signal: AbortSignal): Async
     SILENCE_TIMEOUT_MS,
   );
   socket.on('error', failStream);
+  socket.on('unexpected-response', (_request, response) =>
+    failStream(createHandshakeError(response)),
+  );
   socket.on('close', (code) => failStream(new Error(`The stream closed with code ${code}`)));
   socket.on('message', (data) => {
     const tickers = parseJsonFrame(data, tickerFrameSchema) ?? [];
@@ -51,4 +60,11 @@ export async function* readTickerStream(url: string, signal: AbortSignal): Async
     clearTimeout(silenceTimer);
     socket.terminate();
   }
+}
+
+function createHandshakeError({ statusCode, headers }: IncomingMessage): Error {
+  const retryAfterMs = parseRetryAfterMs(headers['retry-after'], MAX_THROTTLING_MS);
+  return retryAfterMs > 0
+    ? new SourceThrottledError(Date.now() + retryAfterMs)
+    : new Error(`The stream's handshake failed with status code ${statusCode}`);
 }

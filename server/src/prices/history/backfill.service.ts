@@ -5,7 +5,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import type { AppConfig } from '../../config/app-config.js';
 import { InjectConfig } from '../../config/config.module.js';
 import { calculateBackoffMs } from '../../http-client/backoff.js';
-import { SourceThrottledError } from '../../http-client/rate-limited-client.js';
+import { SourceThrottledError } from '../../http-client/source-throttled-error.js';
 import { JobRegistry } from '../../jobs/job-registry.js';
 import { CoinCatalogSource } from '../catalog/coin-catalog-source.js';
 import { ExchangePairsRepository } from '../exchange/exchange-pairs.repository.js';
