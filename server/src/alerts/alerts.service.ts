@@ -59,16 +59,17 @@ export class AlertsService {
 
       const settings = toSettings(input);
       const current = await this.readings.getCurrentInput(settings, transaction);
-      const hasSameInput = row.type === settings.type && row.coinId === settings.coinId;
       const changes: Partial<AlertRow> = {
         ...settings,
         ...buildActivation(settings, current.currentValue),
         state,
         cooldownEndsAt: null,
-        // A firing on another input must not make this input's current reading count as used.
-        lastFiredAt: hasSameInput ? row.lastFiredAt : null,
-        lastFiredValue: hasSameInput ? row.lastFiredValue : null,
       };
+      // A firing on another input must not make this input's current reading count as used.
+      if (row.type !== settings.type || row.coinId !== settings.coinId) {
+        changes.lastFiredAt = null;
+        changes.lastFiredValue = null;
+      }
       return toAlert(await this.repository.updateAlert(id, changes, transaction), current);
     });
   }

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import { alertEvents, alerts } from '../../src/alerts/alerts.tables.js';
+import { ReadingsService } from '../../src/alerts/readings/readings.service.js';
 import { sessions, users } from '../../src/auth/auth.tables.js';
 import { PushOutboxService } from '../../src/notifications/push-outbox.service.js';
 import { setUpAlerts } from '../support/alerts.js';
@@ -66,5 +67,20 @@ describe('evaluation', () => {
     await fixture.emitPrices('3020');
 
     expect(await fixture.listEvents()).toMatchObject([{ valueAtFire: '3020' }]);
+  });
+});
+
+describe('an edit', () => {
+  it('does not repeat a firing that commits while the edit is in progress', async () => {
+    const { id } = await fixture.createAlert();
+    vi.spyOn(app.get(ReadingsService), 'getCurrentInput').mockImplementationOnce(async () => {
+      await fixture.emitPrices('3010');
+      return { currentValue: '3010', storyCount: null };
+    });
+    await fixture.putAlert(id, { repeat: 'recurring' }).expect(200);
+
+    await fixture.runSweep();
+
+    expect(await fixture.listEvents()).toHaveLength(1);
   });
 });

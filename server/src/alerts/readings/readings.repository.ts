@@ -8,7 +8,7 @@ import type { Reading, Series } from './reading.js';
 
 const MAX_PRICE_AGE_MINUTES = 15;
 
-// Price history has a point every 5 minutes over the last 26 hours, and every hour before that.
+// Price history has a point every 5 minutes over the last 27 hours, and at least hourly before.
 const DENSE_HISTORY_HOURS = 25;
 const DENSE_HISTORY_TOLERANCE_MINUTES = 15;
 const HOURLY_HISTORY_TOLERANCE_MINUTES = 75;
