@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { minutesInDay } from 'date-fns/constants';
 import { type SQL, sql } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../database/database.js';
 import { BITCOIN_ID } from '../prices/history/history-rules.js';
@@ -6,6 +7,12 @@ import { selectPriceAt } from '../prices/price-at.js';
 import type { cycleIndexReadings, fearGreedReadings } from './indices.tables.js';
 import { getClosesBefore, type PriceSeries } from './price-series.js';
 import { getUtcDateDaysAgo } from './utc-dates.js';
+
+/**
+ * A past close that the source lacks takes the last price up to this long before it. Otherwise one
+ * missing candle would stop an index for the length of its window.
+ */
+const MAX_GAP_MINUTES = 3 * minutesInDay;
 
 interface DailyIndex {
   table: typeof fearGreedReadings | typeof cycleIndexReadings;
@@ -43,11 +50,12 @@ export class BitcoinClosesRepository {
     historyDays,
     windowDays,
   }: DailyIndex): Promise<string[]> {
+    const firstDate = sql`days.date - ${windowDays - 1}::integer`;
     const { rows } = await this.database.execute<{ date: string }>(sql`
       SELECT days.date::text FROM ${selectDays(historyDays)}
       WHERE NOT EXISTS (SELECT FROM ${table} WHERE ${table.date} = days.date)
-        AND ${selectCloseBefore(sql`days.date`)} IS NOT NULL
-        AND ${selectCloseBefore(sql`days.date - ${windowDays - 1}::integer`)} IS NOT NULL
+        AND ${selectCloseBefore(sql`days.date`, 0)} IS NOT NULL
+        AND ${selectCloseBefore(firstDate, MAX_GAP_MINUTES)} IS NOT NULL
       ORDER BY days.date
     `);
     return rows.map((row) => row.date);
@@ -55,7 +63,7 @@ export class BitcoinClosesRepository {
 
   private async getCloses(dayCount: number): Promise<PriceSeries> {
     const { rows } = await this.database.execute<{ date: string; close: string | null }>(sql`
-      SELECT days.date::text, ${selectCloseBefore(sql`days.date`)} AS close
+      SELECT days.date::text, ${selectCloseBefore(sql`days.date`, MAX_GAP_MINUTES)} AS close
       FROM ${selectDays(dayCount)}
     `);
     const storedRows = rows.filter((row) => row.close !== null);
@@ -71,6 +79,6 @@ function selectDays(dayCount: number): SQL {
   ) AS days`;
 }
 
-function selectCloseBefore(date: SQL): SQL<string | null> {
-  return selectPriceAt(BITCOIN_ID, sql`(${date})::timestamp AT TIME ZONE 'UTC'`, 0);
+function selectCloseBefore(date: SQL, toleranceMinutes: number): SQL<string | null> {
+  return selectPriceAt(BITCOIN_ID, sql`(${date})::timestamp AT TIME ZONE 'UTC'`, toleranceMinutes);
 }

@@ -114,8 +114,15 @@ describe('Fear & Greed with incomplete price history', () => {
     expect(await computeFearGreed()).toEqual({ current: null, history: [] });
   });
 
-  it('stores no reading from a window with a gap', async () => {
-    await insertDailyPrices(app, { endTime: '2025-12-30', pointCount: 300 });
+  it('stores a reading from a window with three consecutive closes missing', async () => {
+    await insertDailyPrices(app, { endTime: '2025-12-28', pointCount: 300 });
+    await insertDailyPrices(app, { endTime: '2026-03-31', pointCount: 90 });
+
+    expect(await computeFearGreed()).toMatchObject({ current: { date: '2026-03-31' } });
+  });
+
+  it('stores no reading from a window with four consecutive closes missing', async () => {
+    await insertDailyPrices(app, { endTime: '2025-12-27', pointCount: 300 });
     await insertDailyPrices(app, { endTime: '2026-03-31', pointCount: 90 });
 
     expect(await computeFearGreed()).toEqual({ current: null, history: [] });
