@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, max, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, max, notInArray, type SQL, sql } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../database/database.js';
 import { selectPriceAt } from '../prices/price-at.js';
+import { priceBackfills } from '../prices/prices.tables.js';
 import { type ImpactMagnitude, stories, storyCoins } from '../stories/stories.tables.js';
 import {
   type ImpactFailureRow,
@@ -53,22 +54,31 @@ export class PredictionsRepository {
       .having(sql`${magnitude} IS DISTINCT FROM ${stories.impactMagnitude}`);
   }
 
-  /** Stores each missing observed change that the price history now covers. */
+  /**
+   * Stores each missing observed change that the price history now covers. A change is never
+   * revised, so it waits for its coin's backfill, unless that has failed.
+   */
   async saveObservedChanges(publishedAfter: Date): Promise<void> {
-    const { observedChange1hPct, observedChange24hPct, publishedAt } = impactPredictions;
+    const { coinId, observedChange1hPct, observedChange24hPct, publishedAt } = impactPredictions;
     const change1hPct = selectObservedChange(1);
     const change24hPct = selectObservedChange(24);
     const hasNewChange = sql`(
       (${observedChange1hPct} IS NULL AND ${change1hPct} IS NOT NULL)
       OR (${observedChange24hPct} IS NULL AND ${change24hPct} IS NOT NULL)
     )`;
+    const backfillingCoinIds = this.database
+      .select({ coinId: priceBackfills.coinId })
+      .from(priceBackfills)
+      .where(and(isNotNull(priceBackfills.missingSince), eq(priceBackfills.failureCount, 0)));
     await this.database
       .update(impactPredictions)
       .set({
         observedChange1hPct: sql`coalesce(${observedChange1hPct}, ${change1hPct})`,
         observedChange24hPct: sql`coalesce(${observedChange24hPct}, ${change24hPct})`,
       })
-      .where(and(gt(publishedAt, publishedAfter), hasNewChange));
+      .where(
+        and(gt(publishedAt, publishedAfter), notInArray(coinId, backfillingCoinIds), hasNewChange),
+      );
   }
 }
 

@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
+import { priceBackfills } from '../../src/prices/prices.tables.js';
 import { getImpact, insertPredictedStory, setUpImpactTestApp } from '../support/impact.js';
 import { insertHourlyPrices } from '../support/prices.js';
 import { insertStory } from '../support/stories.js';
@@ -51,6 +52,26 @@ describe('the observe-impact job', () => {
       items: [{ observedChange1hPct: null, observedChange24hPct: '-6' }],
     });
   });
+
+  it.each([
+    { failureCount: 0, expected: null },
+    { failureCount: 1, expected: '1.5' },
+  ])(
+    'records $expected while a backfill is pending after $failureCount failures',
+    async ({ failureCount, expected }) => {
+      const storyId = await insertPredictedStory(app);
+      const missingSince = new Date('2026-03-31T13:00:00Z');
+      await app.database
+        .insert(priceBackfills)
+        .values({ coinId: 'bitcoin', missingSince, failureCount });
+
+      await observePrices('2026-03-31T14:00:00Z', 2, '101.5');
+
+      expect(await getImpact(app, storyId)).toMatchObject({
+        items: [{ observedChange1hPct: expected }],
+      });
+    },
+  );
 });
 
 describe('GET /impact/track-record', () => {
