@@ -51,6 +51,17 @@ describe('a once alert', () => {
     expect(await fixture.listEvents()).toMatchObject([{ valueAtFire: '60000' }]);
   });
 
+  it('sends one push when the price jumps across its threshold', async () => {
+    await fixture.storePrice('90');
+    await fixture.createAlert({ operator: 'crosses', threshold: '100' });
+
+    await fixture.emitPrices('120');
+
+    expect(await fixture.deliverPushes()).toMatchObject([
+      { message: 'ETH rose above $100 and is now $120' },
+    ]);
+  });
+
   it('is skipped while paused', async () => {
     const { id } = await fixture.createAlert();
     await fixture.patchState(id, 'paused');

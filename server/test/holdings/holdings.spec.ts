@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { freezeClock } from '../support/clock.js';
 import { BITCOIN, insertCoins } from '../support/coins.js';
 import { buildHolding, insertHoldings } from '../support/holdings.js';
@@ -97,6 +97,16 @@ describe('POST /holdings', () => {
     const response = await postHolding({ [field]: input });
 
     expect(response.body).toMatchObject({ statusCode: 400, field });
+  });
+
+  it('keeps a buy date that is written in Sydney and read in Honolulu', async () => {
+    onTestFinished(() => void vi.unstubAllEnvs());
+    vi.stubEnv('TZ', 'Australia/Sydney');
+    await postHolding({ buyDate: '2024-08-15' });
+
+    vi.stubEnv('TZ', 'Pacific/Honolulu');
+
+    expect(await listHoldings()).toMatchObject([{ buyDate: '2024-08-15' }]);
   });
 
   it("accepts today's date at 00:30 in UTC+13", async () => {

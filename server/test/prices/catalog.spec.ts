@@ -47,6 +47,20 @@ describe('catalog polling', () => {
     });
   });
 
+  it('does not fire an alert below 50,000 on a price of zero', async () => {
+    await pollAfterOneMinute();
+    const user = await createUser(app);
+    const alert = buildPriceAlert({ coinId: 'bitcoin', operator: 'below', threshold: '50000' });
+    await app.request(user).post('/alerts').send(alert).expect(201);
+    catalog.rowOverrides.set('bitcoin', { current_price: 0 });
+
+    await pollAfterOneMinute();
+    await app.runJob('sweep-alerts');
+
+    const response = await app.request(user).get('/alert-events');
+    expect(response.body.items).toEqual([]);
+  });
+
   it.each([
     { name: 'Bit\0coin' },
     { id: null },

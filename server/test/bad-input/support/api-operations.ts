@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-export interface Schema {
+interface Schema {
   $ref?: string;
   allOf?: Schema[];
   oneOf?: Schema[];
