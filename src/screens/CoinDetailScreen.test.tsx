@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { buildUser } from '../../dev/fake-api/fixtures/account';
 import { buildCoin } from '../../dev/fake-api/fixtures/market';
 import { buildStory } from '../../dev/fake-api/fixtures/news';
@@ -6,7 +7,7 @@ import { buildHolding } from '../../dev/fake-api/fixtures/portfolio';
 import { fakeApi } from '../../test/fake-api';
 import { serveUnrankedCoins } from '../../test/markets';
 import { emitPriceTick, renderApp } from '../../test/render-app';
-import { pressButton, selectOption } from '../../test/user-actions';
+import { pressButton, pullToRefresh, selectOption } from '../../test/user-actions';
 
 describe('Coin detail', () => {
   it("shows the coin's statistics", async () => {
@@ -64,6 +65,20 @@ describe('Coin detail', () => {
     await pressButton(action);
 
     expect(await screen.findByRole('button', { name: 'Coin: Solana' })).toBeOnTheScreen();
+  });
+
+  it('ends a pull to refresh offline for a signed-in user', async () => {
+    await renderApp({ path: 'coins/bitcoin', user: buildUser() });
+    await screen.findByText('24h high');
+    await waitFor(() => expect(fakeApi.getRequests('PUT /me/push-token')).toHaveLength(1));
+    fakeApi.isUnreachable = true;
+
+    pullToRefresh();
+
+    await screen.findByText(/You're offline/);
+    await waitFor(() =>
+      expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false),
+    );
   });
 
   it('leads from an unknown coin id to Markets', async () => {

@@ -11,9 +11,10 @@ const DEVICE_TOKEN_QUERY_KEY = ['device-push-token'];
 const UNTIL_SUCCESS_OPTIONS = {
   retry: true,
   retryDelay: (retryCount: number) => getBackoffDelayMs(retryCount + 1),
-  staleTime: Infinity,
+  // `refetchQueries` skips a static query. Offline, it would otherwise await the endless retries.
+  staleTime: 'static',
   gcTime: 0,
-};
+} as const;
 
 /** Sends the device's push token at launch, at sign-in and when the token changes. Mount it once. */
 export function usePushRegistration(): void {
