@@ -9,6 +9,7 @@ import { emitPriceTick, renderApp } from '../../test/render-app';
 import {
   leaveAndResumeApp,
   pressControl,
+  pullToRefresh,
   scrollPastRow,
   selectOption,
 } from '../../test/user-actions';
@@ -71,6 +72,24 @@ describe('History', () => {
     await scrollPastRow('ETH rose above $3,000');
 
     expect(await screen.findByText('ETH rose above $2,500')).toBeOnTheScreen();
+  });
+
+  it('finishes a refresh during which the list reaches its end', async () => {
+    fakeApi.setResponse('GET /alert-events', { items: [buildAlertEvent()], nextCursor: 'page-2' });
+    await renderAlerts();
+    await selectOption('History');
+    await screen.findByText('ETH rose above $3,000');
+    fakeApi.setResponder('GET /alert-events', ({ query }) => ({
+      items: query.cursor ? [] : [buildAlertEvent({ id: 'event-2', threshold: '3500' })],
+      nextCursor: null,
+    }));
+    const releaseResponses = fakeApi.delayResponses('GET /alert-events');
+
+    pullToRefresh();
+    await scrollPastRow('ETH rose above $3,000');
+    releaseResponses();
+
+    expect(await screen.findByText('ETH rose above $3,500')).toBeOnTheScreen();
   });
 
   it('shows an event that fired in the background without a push', async () => {

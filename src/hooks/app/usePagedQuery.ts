@@ -40,8 +40,9 @@ export function usePagedQuery<Item>({
 
 /** For a list's `onEndReached`. After a failure, only the list footer's Retry loads the page. */
 export function loadNextPage(query: PagedQuery<unknown>): void {
-  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-    void query.fetchNextPage();
+  if (query.hasNextPage && !query.isFetchNextPageError) {
+    // Cancelling a refetch would append to outdated pages and mark them as fresh.
+    void query.fetchNextPage({ cancelRefetch: false });
   }
 }
 
