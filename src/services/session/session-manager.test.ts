@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+import { MutationObserver } from '@tanstack/react-query';
 import {
   persistQueryClientSave,
   persistQueryClientSubscribe,
@@ -113,6 +115,22 @@ describe('deleting the account', () => {
     await sessionManager.deleteAccount().catch(() => {});
 
     expect(await message).toBe('Your session expired. Sign in again to continue.');
+  });
+});
+
+describe('signing out', () => {
+  it('drops a mutation that waits for an earlier one of its scope', async () => {
+    const { sessionManager, queryClient } = await createSignedInRuntime();
+    const startMutation = (mutationFn: () => Promise<void>) =>
+      new MutationObserver(queryClient, { scope: { id: 'watchlist' }, mutationFn }).mutate();
+    const sendQueuedChange = jest.fn();
+
+    const earlierMutation = startMutation(() => sessionManager.signOut());
+    void startMutation(sendQueuedChange);
+    await earlierMutation;
+    await setImmediate();
+
+    expect(sendQueuedChange).not.toHaveBeenCalled();
   });
 });
 

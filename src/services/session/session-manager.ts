@@ -90,6 +90,8 @@ export class SessionManager {
     const { queryClient, persister, tokenStore, push, exportFile, crashReporter } =
       this.dependencies;
     useSessionStore.setState(GUEST_SESSION);
+    // A mutation that waits in its scope would otherwise be sent with the next session's token.
+    queryClient.getMutationCache().clear();
     // Each removal schedules a save of the queries that remain, and `removeClient` cancels those.
     queryClient.removeQueries({ queryKey: getUserQueryPrefix(user.id) });
     const results = await Promise.allSettled([
