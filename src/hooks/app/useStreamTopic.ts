@@ -6,7 +6,7 @@ import { useRuntime } from './useRuntime';
 
 const POLL_INTERVAL_MS = 30_000;
 
-/** Calls `onChange` when the rows of `topic` change or, without the stream, periodically. */
+/** Calls `onChange` when the rows of `topic` may have changed or, without the stream, periodically. */
 export function useStreamTopic(topic: StreamTopic, onChange: () => void): void {
   const { stream } = useRuntime();
   const isForeground = useIsForeground();

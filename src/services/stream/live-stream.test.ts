@@ -39,6 +39,17 @@ describe('LiveStream', () => {
     expect(getSubscribedCoinIds()).toEqual(['bitcoin']);
   });
 
+  it('signals a topic after a reconnect', () => {
+    const listener = jest.fn();
+    stream.subscribeToTopic('whales', listener);
+
+    stream.disconnect();
+    stream.connect();
+    FakeWebSocket.getLatest().open();
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   it("stays within the server's limit of 1,000 subscribed coins", () => {
     stream.subscribeToCoins(Array.from({ length: 1001 }, (_, index) => `coin-${index}`));
     jest.advanceTimersByTime(200);

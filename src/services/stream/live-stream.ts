@@ -20,6 +20,7 @@ export class LiveStream {
     whales: new Set(),
   };
   private failureCount = 0;
+  private hasConnectedBefore = false;
   private isAwaitingMessage = false;
   private heartbeatTimer?: ReturnType<typeof setInterval>;
   private reconnectTimer?: ReturnType<typeof setTimeout>;
@@ -78,6 +79,13 @@ export class LiveStream {
     setStreamConnected(true);
     this.sendSubscription();
     this.sendMessage({ event: 'ping' });
+    // The server does not repeat the signals that it sent while the socket was closed.
+    if (this.hasConnectedBefore) {
+      for (const listeners of Object.values(this.topicListeners)) {
+        listeners.forEach((listener) => listener());
+      }
+    }
+    this.hasConnectedBefore = true;
   }
 
   private handleMessage(message: StreamServerMessage): void {
