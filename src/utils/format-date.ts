@@ -9,12 +9,18 @@ type Instant = string | number | Date;
 
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 
-function formatTime(instant: Instant): string {
-  const hourOptions: Intl.DateTimeFormatOptions = deviceUses24HourClock
+function getHourOptions(): Intl.DateTimeFormatOptions {
+  if (deviceUses24HourClock === null) {
+    return { hour: 'numeric' };
+  }
+  return deviceUses24HourClock
     ? { hour: '2-digit', hourCycle: 'h23' }
-    : { hour: 'numeric' };
+    : { hour: 'numeric', hourCycle: 'h12' };
+}
+
+function formatTime(instant: Instant): string {
   return new Date(instant).toLocaleTimeString(deviceLanguageTag, {
-    ...hourOptions,
+    ...getHourOptions(),
     minute: '2-digit',
   });
 }
