@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { Menu } from 'react-native-paper';
 import { buildUser } from '../../dev/fake-api/fixtures/account';
 import { buildHolding } from '../../dev/fake-api/fixtures/portfolio';
 import { fakeApi } from '../../test/fake-api';
@@ -68,6 +69,14 @@ describe('the holding form', () => {
     await pressButton('Use current price');
 
     expect(screen.getByLabelText('Average buy price')).toHaveDisplayValue('54000');
+  });
+
+  it('does not offset the currency menu by the status bar', async () => {
+    await openPortfolio();
+
+    await openEditForm();
+
+    expect(screen.UNSAFE_getByType(Menu).props.statusBarHeight).toBe(0);
   });
 
   it("takes the calendar day from the platform's date picker", async () => {

@@ -24,6 +24,8 @@ export function BuyCurrencyField(): ReactNode {
     <Field label={t('form.currency')}>
       <Dropdown
         hideMenuHeader
+        // Edge to edge, Android's measurement of the anchor already includes the status bar.
+        statusBarHeight={0}
         value={value}
         options={currencies.map((currency) => ({ label: currency, value: currency }))}
         onSelect={(currency = value) => void setValue(currency)}
