@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { buildPremiumUser } from '../../dev/fake-api/fixtures/account';
 import {
   buildCycleIndex,
@@ -21,6 +21,12 @@ describe('Fear & Greed', () => {
 
     expect(await screen.findByText('30 days ago: 41')).toBeOnTheScreen();
     expect(screen.getByText('Yesterday: 64')).toBeOnTheScreen();
+  });
+
+  it('scales its label no further than its ring', async () => {
+    await renderApp(AS_GUEST);
+
+    expect(await screen.findByText('Greed')).toHaveProp('maxFontSizeMultiplier', 1.8);
   });
 
   it('shows the first reading of a new server without a refresh', async () => {
@@ -131,6 +137,15 @@ describe('track record', () => {
       await screen.findByLabelText('Size of the move: right 64% of the time'),
     ).toBeOnTheScreen();
     expect(screen.getByText('58%')).toBeOnTheScreen();
+  });
+
+  it.each(['64%', 'Hit rate'])('scales "%s" no further than its gauge', async (text) => {
+    await renderApp(AS_PREMIUM_USER);
+
+    await pressButton(/Track record/);
+
+    const gauge = await screen.findByLabelText('Size of the move: right 64% of the time');
+    expect(within(gauge).getByText(text)).toHaveProp('maxFontSizeMultiplier', 1.8);
   });
 
   it('shows no rate under 30 samples', async () => {

@@ -11,7 +11,7 @@ import type { FearGreed } from '@/services/api/schema';
 import { formatUtcDate } from '@/utils/format-date';
 import { MISSING_VALUE } from '@/utils/format-number';
 import { FearGreedScores } from './FearGreedScores';
-import { Gauge } from './Gauge';
+import { Gauge, GaugeText } from './Gauge';
 import { FEAR_GREED_COLORS } from './index-colors';
 import { IndexChart } from './IndexChart';
 
@@ -41,12 +41,12 @@ export function FearGreedSummary({ current, history }: FearGreed): ReactNode {
           fraction={current.value / MAX_INDEX_VALUE}
           color={color}
         >
-          <Text size="xl" font="bold">
+          <GaugeText size="xl" font="bold">
             {current.value}
-          </Text>
-          <Text size="xs" font="semibold" color={color} align="center" style={styles.label}>
+          </GaugeText>
+          <GaugeText size="xs" font="semibold" color={color} align="center" style={styles.label}>
             {label}
-          </Text>
+          </GaugeText>
         </Gauge>
         <IndexChart
           label={t('fearGreed.chart')}

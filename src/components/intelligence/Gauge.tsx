@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { Text, type TextProps } from '@/components/ui/Text';
 import type { ColorName } from '@/styles/tokens';
 
 /** Angles are in radians, clockwise from the top. */
@@ -34,7 +35,7 @@ interface GaugeProps {
   children: ReactNode;
 }
 
-/** Grows with the device's text size, so that its children keep fitting inside it. */
+/** Grows with the device's text size, so that its `GaugeText` children keep fitting inside it. */
 export function Gauge({
   shape,
   label,
@@ -60,9 +61,14 @@ export function Gauge({
           <Path d={buildTickPath(shape, tickFraction)} fill={colors.text} />
         )}
       </Svg>
-      <View style={styles.content(shape)}>{children}</View>
+      <View style={styles.content(shape, scale)}>{children}</View>
     </View>
   );
+}
+
+/** Stops growing at the same text size as its `Gauge`. */
+export function GaugeText(props: TextProps): ReactNode {
+  return <Text maxFontSizeMultiplier={MAX_SCALE} {...props} />;
 }
 
 function buildTickPath(shape: GaugeShape, fraction: number): string {
@@ -90,12 +96,12 @@ function buildArcPath(
 }
 
 const styles = StyleSheet.create({
-  content: (shape: GaugeShape) => ({
+  content: (shape: GaugeShape, scale: number) => ({
     position: 'absolute',
     width: '100%',
     height: '100%',
     alignItems: 'center',
     justifyContent: shape === 'ring' ? 'center' : 'flex-end',
-    paddingHorizontal: 18,
+    paddingHorizontal: 18 * scale,
   }),
 });

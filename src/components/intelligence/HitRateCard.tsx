@@ -15,7 +15,7 @@ import {
 import type { HitRates } from '@/services/api/schema';
 import type { Tone } from '@/styles/tokens';
 import { formatPercent, MISSING_VALUE } from '@/utils/format-number';
-import { Gauge } from './Gauge';
+import { Gauge, GaugeText } from './Gauge';
 
 const STATUS_TONES: Record<BaselineComparison | 'withheld', Tone> = {
   better: 'positive',
@@ -57,12 +57,12 @@ export function HitRateCard({ measure, rates, sampleCount }: HitRateCardProps): 
           tickFraction={rates ? Number(rates.baselineRate) : undefined}
           color="accent"
         >
-          <Text size="lg" font="monoBold">
+          <GaugeText size="lg" font="monoBold">
             {hitRate}
-          </Text>
-          <Text size="xs" color="textMuted">
+          </GaugeText>
+          <GaugeText size="xs" color="textMuted">
             {t('trackRecord.hitRate')}
-          </Text>
+          </GaugeText>
         </Gauge>
         <View style={styles.baseline}>
           <Stat label={t('trackRecord.baseline')}>
