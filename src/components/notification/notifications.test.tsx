@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { buildUser } from '../../../dev/fake-api/fixtures/account';
+import { buildAlert } from '../../../dev/fake-api/fixtures/alerts';
 import { fakeApi } from '../../../test/fake-api';
 import { renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/services';
@@ -104,6 +105,16 @@ describe('a tapped notification', () => {
     act(() => push.openMessage(ALERT_PUSH));
 
     expect(await screen.findByRole('heading', EVENT_HEADING)).toBeOnTheScreen();
+  });
+});
+
+describe('the notice of a permission that can be requested again', () => {
+  it('says that alerts still log', async () => {
+    fakeApi.setResponse('GET /alerts', { items: [buildAlert()], activeLimit: 3 });
+
+    await renderAlerts();
+
+    expect(await screen.findByText(/Alerts still log to History/)).toBeOnTheScreen();
   });
 });
 
