@@ -1,3 +1,7 @@
+/**
+ * @jest-environment ./test/time-zone-environment.js
+ * @jest-environment-options {"timeZone": "Pacific/Auckland"}
+ */
 import Big from 'big.js';
 import { buildHolding } from '../../dev/fake-api/fixtures/portfolio';
 import {
@@ -11,7 +15,7 @@ const VALID_VALUES = toFormValues(buildHolding());
 
 describe('holdingFormSchema', () => {
   beforeEach(() => {
-    jest.useFakeTimers({ now: new Date(2026, 0, 15, 0, 30) });
+    jest.useFakeTimers({ now: new Date('2026-01-15T00:30:00+13:00') });
   });
 
   it.each([
@@ -37,9 +41,12 @@ describe('holdingFormSchema', () => {
     ['quantity', '0.00000001'],
     ['quantity', '999999999999999.999999990'],
     ['avgBuyPrice', '0'],
-    ['buyDate', '2026-01-15'],
   ])('accepts the %s "%s"', (name, text) => {
     expect(holdingFormSchema.isValidSync({ ...VALID_VALUES, [name]: text })).toBe(true);
+  });
+
+  it("accepts the device's today while it is still yesterday in UTC", () => {
+    expect(holdingFormSchema.isValidSync({ ...VALID_VALUES, buyDate: '2026-01-15' })).toBe(true);
   });
 
   it.each([
