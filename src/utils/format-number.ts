@@ -1,4 +1,5 @@
 import Big, { type BigSource } from 'big.js';
+import { t } from 'i18next';
 import { deviceSeparators, type NumberSeparators } from './device-locale';
 
 /** Shown in place of any number that is unknown. */
@@ -7,7 +8,7 @@ export const MISSING_VALUE = '—';
 const MINUS_SIGN = '−';
 const MAX_QUANTITY_DECIMAL_PLACES = 8;
 const RATIO_SIGNIFICANT_DIGITS = 5;
-const COMPACT_SUFFIXES = ['', 'K', 'M', 'B', 'T'];
+const COMPACT_UNITS = ['thousand', 'million', 'billion', 'trillion'] as const;
 
 export interface DecimalPlaces {
   min: number;
@@ -29,12 +30,14 @@ export function formatMagnitude(
 /** Formats the absolute value like `18.4B`. */
 export function formatCompactMagnitude(value: BigSource): string {
   let scaledValue = Big(value).abs();
-  let suffixIndex = 0;
-  while (scaledValue.round(1).gte(1000) && suffixIndex < COMPACT_SUFFIXES.length - 1) {
+  let divisionCount = 0;
+  while (scaledValue.round(1).gte(1000) && divisionCount < COMPACT_UNITS.length) {
     scaledValue = scaledValue.div(1000);
-    suffixIndex += 1;
+    divisionCount += 1;
   }
-  return `${formatMagnitude(scaledValue, { min: 0, max: 1 })}${COMPACT_SUFFIXES[suffixIndex]}`;
+  const magnitude = formatMagnitude(scaledValue, { min: 0, max: 1 });
+  const unit = COMPACT_UNITS[divisionCount - 1];
+  return unit === undefined ? magnitude : t(`compactNumber.${unit}`, { value: magnitude });
 }
 
 /** Returns the sign to put before `magnitude`. A value that was rounded to zero gets none. */

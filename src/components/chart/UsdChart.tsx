@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useDisplayCurrency } from '@/hooks/market/useDisplayCurrency';
 import { getServerNow } from '@/stores/connection-store';
 import { formatDayAndTime } from '@/utils/format-date';
-import { formatMoney, type MoneyFormat } from '@/utils/format-money';
+import type { MoneyFormat } from '@/utils/format-money';
 import type { ChartFormatters } from './ChartCursor';
 import { LineChart, type LineChartProps } from './LineChart';
 
@@ -17,10 +17,10 @@ export function UsdChart({
   formatTime = (time) => formatDayAndTime(time, getServerNow()),
   ...props
 }: UsdChartProps): ReactNode {
-  const { currency, convertUsd } = useDisplayCurrency();
+  const { formatUsd } = useDisplayCurrency();
   return (
     <LineChart
-      formatValue={(value) => formatMoney(convertUsd(value), currency, { precision })}
+      formatValue={(value) => formatUsd(value, { precision })}
       formatTime={formatTime}
       {...props}
     />

@@ -31,12 +31,13 @@ export function Watchlist({ onBrowseCoins }: { onBrowseCoins: () => void }): Rea
       />
     );
   }
-  const refresh = (): Promise<unknown> => Promise.all([watchlist.refetch(), coinList.refetch()]);
+  const refreshWatchlist = (): Promise<unknown> =>
+    Promise.all([watchlist.refetch(), coinList.refetch()]);
   return (
     <QueryContent query={watchlist} skeleton={<RowsSkeleton rowCount={5} />}>
       {() =>
         items.length > 0 ? (
-          <WatchRows items={items} onRefresh={refresh} />
+          <WatchRows items={items} onRefresh={refreshWatchlist} />
         ) : (
           <EmptyState
             icon={Star}

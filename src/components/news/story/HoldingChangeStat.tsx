@@ -7,7 +7,7 @@ import { calculateHoldingChange, type StoryCoinPrices } from '@/domain/story-pri
 import { useCoin } from '@/hooks/market/useCoins';
 import { useLiveCoin } from '@/hooks/market/useLiveCoin';
 import { useAreBalancesHidden } from '@/hooks/portfolio/useAreBalancesHidden';
-import { formatQuantity } from '@/utils/format-number';
+import { useQuantityText } from '@/hooks/portfolio/useQuantityText';
 
 interface HoldingChangeStatProps {
   quantity: Big;
@@ -23,6 +23,7 @@ export function HoldingChangeStat({
   const { t } = useTranslation('news');
   const isMasked = useAreBalancesHidden();
   const coin = useLiveCoin(useCoin(prices.coinId));
+  const quantityText = useQuantityText(quantity, coin?.symbol);
   if (coin === undefined) {
     return null;
   }
@@ -31,7 +32,7 @@ export function HoldingChangeStat({
     { ...prices, currentPriceUsd: coin.priceUsd },
     storyAgeMs,
   );
-  const holding = isMasked ? coin.symbol : `${formatQuantity(quantity)} ${coin.symbol}`;
+  const holding = isMasked ? coin.symbol : quantityText;
   return (
     <Stat label={t(`story.holding.${period}`, { holding })}>
       <UsdAmount isChange isMasked={isMasked} value={changeUsd} />
