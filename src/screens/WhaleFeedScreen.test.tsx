@@ -187,7 +187,7 @@ describe('transfer sheet', () => {
     fakeApi.isUnreachable = true;
 
     await pressButton(/^1,250 BTC/);
-    await screen.findByText(/Can't reach Candlewire/);
+    await screen.findByText('No connection');
 
     expect(screen.getByText('Into an exchange')).toBeOnTheScreen();
   });
