@@ -10,6 +10,12 @@ describe('parseConfig', () => {
     );
   });
 
+  it('rejects an exchange stream without its REST API', () => {
+    expect(() => parseConfig({ DATABASE_URL, EXCHANGE_STREAM_URL: 'wss://exchange.test' })).toThrow(
+      'EXCHANGE_REST_URL: must be set with EXCHANGE_STREAM_URL',
+    );
+  });
+
   it('treats an empty variable as unset', () => {
     expect(parseConfig({ DATABASE_URL, COIN_CATALOG_URL: ' ' }).COIN_CATALOG_URL).toBeUndefined();
   });

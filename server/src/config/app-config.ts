@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { appleKeyVariables, completeAppleKeyCheck } from './apple-key-config.js';
+import { appleKeyVariables } from './apple-key-config.js';
 
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
@@ -11,6 +11,23 @@ function createListVariableSchema(itemSchema: z.ZodType<string, string>): z.ZodT
     .default('')
     .transform((text) => text.split(/[\s,]+/).filter((item) => item !== ''))
     .pipe(z.array(itemSchema));
+}
+
+/** Requires all of `names` or none, because a partial set would silently disable its feature. */
+function createAllOrNoneCheck(names: string[]): z.core.$ZodCheck<Record<string, unknown>> {
+  return z.superRefine<Record<string, unknown>>(
+    (config, context) => {
+      const setName = names.find((name) => config[name] !== undefined);
+      if (setName === undefined) {
+        return;
+      }
+      for (const name of names.filter((candidate) => config[candidate] === undefined)) {
+        context.addIssue({ code: 'custom', path: [name], message: `must be set with ${setName}` });
+      }
+    },
+    // Also runs when other variables are invalid, so that one error lists them all.
+    { when: () => true },
+  );
 }
 
 const configSchema = z.object({
@@ -62,7 +79,8 @@ export function parseConfig(environment: Record<string, string | undefined>): Ap
     .map(([name, value]) => [name, value?.trim()])
     .filter(([, value]) => value);
   const result = configSchema
-    .check(completeAppleKeyCheck)
+    .check(createAllOrNoneCheck(Object.keys(appleKeyVariables)))
+    .check(createAllOrNoneCheck(['EXCHANGE_REST_URL', 'EXCHANGE_STREAM_URL']))
     .safeParse(Object.fromEntries(setVariables));
   if (!result.success) {
     const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);

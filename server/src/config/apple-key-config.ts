@@ -30,19 +30,3 @@ export const appleKeyVariables = {
     .refine((key) => key.symmetricKeySize === ENCRYPTION_KEY_BYTES, ENCRYPTION_KEY_ERROR)
     .optional(),
 };
-
-/** Requires all of `appleKeyVariables` or none: a partial key would silently disable revocation. */
-export const completeAppleKeyCheck = z.superRefine<Record<string, unknown>>(
-  (config, context) => {
-    const names = Object.keys(appleKeyVariables);
-    const setName = names.find((name) => config[name] !== undefined);
-    if (setName === undefined) {
-      return;
-    }
-    for (const name of names.filter((candidate) => config[candidate] === undefined)) {
-      context.addIssue({ code: 'custom', path: [name], message: `must be set with ${setName}` });
-    }
-  },
-  // Also runs when other variables are invalid, so that one error lists them all.
-  { when: () => true },
-);
