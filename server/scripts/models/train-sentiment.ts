@@ -15,9 +15,9 @@ const TRAINING_FILES = [
 ];
 
 /** The written examples are few, and the only crypto headlines with a neutral class. */
-const WRITTEN_EXAMPLE_WEIGHT = 30;
+const WRITTEN_EXAMPLE_WEIGHT = 15;
 const MIN_FEATURE_FREQUENCY = 4;
-const MIN_STORED_WEIGHT = 0.05;
+const MIN_STORED_WEIGHT = 0.1;
 const L2_PENALTY = 0.0002;
 const ITERATION_COUNT = 200;
 

@@ -72,6 +72,7 @@ describe('createCoinTagger', () => {
     ['NEAR PRICE DOUBLES OVERNIGHT', 'near'],
     ['Pump.fun revenue doubles', 'pump'],
     ['Sky proposes a lower savings rate', 'sky'],
+    ['Stellar slumps ahead of a token unlock', 'xlm'],
     ['Bank issues bonds on Stellar', 'xlm'],
     ['Exchange Lists Story (IP) Today', 'ip'],
   ])('tags the ordinary word that "%s" uses for a coin', (title, coinId) => {

@@ -6,6 +6,7 @@ import {
   HALT_REPORT_PATTERN,
   INSOLVENCY_REPORT_PATTERN,
   NON_REPORT_PATTERNS,
+  THIRD_PARTY_PATTERN,
   TOPIC_PATTERNS,
 } from './lexicons/event-terms.js';
 import { splitWords } from './stems.js';
@@ -66,6 +67,10 @@ function normalizeTitle(title: string): string {
   return splitWords(title).slice(0, MAX_WORD_COUNT).join(' ');
 }
 
+function getMainClause(title: string): string {
+  return normalizeTitle(title).replace(BACKGROUND_CLAUSE_PATTERN, '');
+}
+
 /** Returns the topic of `title`, whether it reports, questions or recalls the event. */
 export function classifyEvent(title: string): EventType {
   const text = normalizeTitle(title);
@@ -81,14 +86,19 @@ export function isSpeculation(title: string): boolean {
 }
 
 /** True when `title` reports an exploit, halt, insolvency or regulatory decision as a new fact. */
-export function isSevereEvent(title: string): boolean {
+export function isSevereReport(title: string): boolean {
   if (title.includes('?') || isRecurringColumn(title)) {
     return false;
   }
-  const mainClause = normalizeTitle(title).replace(BACKGROUND_CLAUSE_PATTERN, '');
+  const mainClause = getMainClause(title);
   const matchesMainClause = (pattern: RegExp): boolean => pattern.test(mainClause);
   return (
     SEVERE_REPORT_PATTERNS.some(matchesMainClause) &&
     !Object.values(NON_REPORT_PATTERNS).some(matchesMainClause)
   );
+}
+
+/** True for a severe report, unless its coin only qualifies the affected project: "Solana DEX". */
+export function isSevereEvent(title: string): boolean {
+  return isSevereReport(title) && !THIRD_PARTY_PATTERN.test(getMainClause(title));
 }

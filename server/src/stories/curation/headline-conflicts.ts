@@ -1,21 +1,24 @@
-import type { HeadlineProfile, Quantity } from './headline-profile.js';
-import { ACTOR_GROUPS, OPPOSITE_OUTCOMES, REVERSAL_TERMS } from './lexicons/merge-terms.js';
+import type { HeadlineProfile } from './headline-profile.js';
+import {
+  ACTOR_GROUPS,
+  FOLLOW_UP_TERMS,
+  OPPOSITE_OUTCOMES,
+  REVERSAL_TERMS,
+} from './lexicons/merge-terms.js';
+import { countSharedQuantities } from './quantities.js';
 import { stemPhrase } from './stems.js';
-
-/** Publishers round differently: "$6M" and "$6.6M" are one amount. */
-const QUANTITY_TOLERANCE_RATIO = 0.1;
-/** Smaller counts, which include dates, years and versions, are not rounded. */
-const MIN_ROUNDED_COUNT = 2100;
 
 const ALTERNATIVE_STEM_GROUPS = [...OPPOSITE_OUTCOMES, ...ACTOR_GROUPS].map((group) =>
   group.map(stemPhrase),
 );
 const REVERSAL_STEMS = REVERSAL_TERMS.map(stemPhrase);
+const FOLLOW_UP_STEMS = FOLLOW_UP_TERMS.map(stemPhrase);
 
-/** True when the headlines disagree on the outcome, the actor or the amount. */
+/** True when the headlines disagree on the outcome, the stage, the actor or the amount. */
 export function hasConflict(first: HeadlineProfile, second: HeadlineProfile): boolean {
   return (
-    hasReversal(first) !== hasReversal(second) ||
+    hasAnyTerm(first, REVERSAL_STEMS) !== hasAnyTerm(second, REVERSAL_STEMS) ||
+    hasAnyTerm(first, FOLLOW_UP_STEMS) !== hasAnyTerm(second, FOLLOW_UP_STEMS) ||
     confirmsSpeculation(first, second) ||
     confirmsSpeculation(second, first) ||
     ALTERNATIVE_STEM_GROUPS.some(
@@ -26,24 +29,13 @@ export function hasConflict(first: HeadlineProfile, second: HeadlineProfile): bo
   );
 }
 
-export function countSharedQuantities(first: Quantity[], second: Quantity[]): number {
-  return first.filter((quantity) => second.some((other) => areEqual(quantity, other))).length;
-}
-
-function areEqual(first: Quantity, second: Quantity): boolean {
-  const maxValue = Math.max(first.value, second.value);
-  const isExact = first.unit === 'count' && maxValue < MIN_ROUNDED_COUNT;
-  const tolerance = isExact ? 0 : maxValue * QUANTITY_TOLERANCE_RATIO;
-  return first.unit === second.unit && Math.abs(first.value - second.value) <= tolerance;
-}
-
-function hasReversal(profile: HeadlineProfile): boolean {
-  return REVERSAL_STEMS.some((stem) => profile.termWeights.has(stem));
+function hasAnyTerm(profile: HeadlineProfile, stems: string[]): boolean {
+  return stems.some((stem) => profile.termWeights.has(stem));
 }
 
 /** "SEC approves ETF" must not disappear into the earlier "SEC likely to approve ETF". */
 function confirmsSpeculation(profile: HeadlineProfile, other: HeadlineProfile): boolean {
-  return profile.isSevereEvent && other.isSpeculation && !other.isSevereEvent;
+  return profile.isSevereReport && other.isSpeculation && !other.isSevereReport;
 }
 
 function hasExclusiveTerm(

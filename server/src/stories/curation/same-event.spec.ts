@@ -11,6 +11,11 @@ describe('findSameEvent', () => {
     ['Kraken acquires futures broker Tradeline', 'Kraken Buys Tradeline, a Futures Broker'],
     ['SEC approves VanEck spot Solana ETF', 'VanEck’s SOL ETF gets SEC green light'],
     ['Lumo Bridge hacked for $6M', 'Attacker drains $6.3 million from Lumo Bridge'],
+    ['CZ to advise Kenyan government', 'Kenya’s government names Changpeng Zhao as adviser'],
+    ['Kraken to delist Monero', 'Kraken removes XMR'],
+    ['SEC drops lawsuit against Zentro', 'SEC dismisses its Zentro suit'],
+    ['Tether freezes $225M', '225 million USDT frozen'],
+    ['Zentro unveils layer-2 testnet', 'Zentro L2 goes live'],
     ['Solana halts', 'SOLANA HALTS'],
   ])('merges "%s" with "%s"', (candidateTitle, title) => {
     const candidate = buildHeadline(candidateTitle);
@@ -25,6 +30,13 @@ describe('findSameEvent', () => {
     ['opposite flows', 'BlackRock ETF posts $500M inflows', 'BlackRock ETF posts $500M outflows'],
     ['a report and its denial', 'Lumo Bridge hacked for $6M', 'Lumo Bridge not hacked for $6M'],
     ['a halt and its end', 'Bybit halts Solana withdrawals', 'Bybit resumes Solana withdrawals'],
+    ['a lawsuit and its end', 'SEC sues Zentro', 'SEC drops lawsuit against Zentro'],
+    ['an event and its follow-up', 'Zentro hacked for $6M', 'Zentro offers bounty after $6M hack'],
+    [
+      'stories that share a two-word name',
+      'XRP Ledger adds a standard for tokenized invoices',
+      'XRP Ledger tokenized assets soar 40% in a quarter',
+    ],
     ['a forecast and the fact', 'SEC may approve VanEck XRP ETF', 'SEC approves VanEck XRP ETF'],
     ['different issuers', 'SEC delays Fidelity Solana ETF', 'SEC delays Bitwise Solana ETF'],
     ['different subjects', 'Zentro raises $10M seed round', 'Lumora raises $10M seed round'],

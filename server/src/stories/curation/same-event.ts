@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import { countSharedQuantities, hasConflict } from './headline-conflicts.js';
+import { hasConflict } from './headline-conflicts.js';
 import { buildHeadlineProfile, type HeadlineProfile, QUANTITY_WEIGHT } from './headline-profile.js';
+import { countSharedQuantities } from './quantities.js';
 
 export interface TaggedHeadline {
   title: string;

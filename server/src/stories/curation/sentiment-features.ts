@@ -8,7 +8,13 @@ const MAX_MODIFIER_DISTANCE = 3;
 /** Smaller than a lexicon feature's 1, so that the L2 penalty restrains single words more. */
 const NGRAM_VALUE = 0.3;
 
-const MODIFIER_CATEGORIES = new Set(['negation', 'cancellation', 'concession']);
+const MODIFIER_CATEGORIES = new Set(['negation', 'cancellation', 'concession', 'remedy']);
+const TREND_CATEGORIES = new Set(['rise', 'fall', 'cancellation']);
+const ADVERSE_CATEGORIES = new Set(['crash', 'harm', 'enforcement', 'pessimism', 'burden']);
+
+/** Matches "despite the ban", "after the crash" and whatever precedes "but". */
+const BACKGROUND_CLAUSE_PATTERN =
+  /\b(?:after|although|amid|despite|even as|following|in spite of)\b.*?(?:[,:;] |$)|^.*\bbut\b/gi;
 
 const CATEGORY_BY_TERM = new Map(
   Object.entries(SENTIMENT_TERMS).flatMap(([category, terms]) =>
@@ -18,9 +24,8 @@ const CATEGORY_BY_TERM = new Map(
 
 /** Changing the features or the lexicon requires `npm run train:sentiment`. */
 export function extractSentimentFeatures(title: string): Features {
-  const stems = splitStems(title);
-  const features = new Map(listNgrams(stems).map((ngram) => [ngram, NGRAM_VALUE]));
-  for (const name of listLexiconFeatures(stems)) {
+  const features = new Map(listNgrams(splitStems(title)).map((ngram) => [ngram, NGRAM_VALUE]));
+  for (const name of [...listMainClauseFeatures(title), ...listBackgroundFeatures(title)]) {
     features.set(name, (features.get(name) ?? 0) + 1);
   }
   if (title.includes('?')) {
@@ -36,19 +41,42 @@ function listNgrams(stems: string[]): string[] {
 }
 
 /** A pair of categories lets the model learn that "outflows surge" is not a rise. */
-function listLexiconFeatures(stems: string[]): string[] {
-  const terms = findPhrases(stems, CATEGORY_BY_TERM);
-  const names = terms.flatMap((term, index) => {
+function listMainClauseFeatures(title: string): string[] {
+  const terms = findTerms(title.replace(BACKGROUND_CLAUSE_PATTERN, ' '));
+  const standaloneTerms = new Set(terms);
+  const pairNames: string[] = [];
+  for (const [index, term] of terms.entries()) {
     const previousTerm = terms[index - 1];
     if (!previousTerm || !areClose(previousTerm, term)) {
-      return [`term:${term.value}`];
+      continue;
     }
-    const pairName = `pair:${previousTerm.value}+${term.value}`;
-    return MODIFIER_CATEGORIES.has(previousTerm.value)
-      ? [pairName]
-      : [pairName, `term:${term.value}`];
-  });
-  return [...names, `first:${terms[0]?.value ?? 'none'}`];
+    pairNames.push(`pair:${previousTerm.value}+${term.value}`);
+    if (isCompound(previousTerm.value, term.value)) {
+      standaloneTerms.delete(previousTerm);
+      standaloneTerms.delete(term);
+    }
+  }
+  const categories = [...standaloneTerms].map((term) => term.value);
+  const termNames = categories.map((category) => `term:${category}`);
+  return [...pairNames, ...termNames, `first:${categories[0] ?? 'none'}`];
+}
+
+function listBackgroundFeatures(title: string): string[] {
+  const clauses = title.match(BACKGROUND_CLAUSE_PATTERN) ?? [];
+  return clauses.flatMap(findTerms).map((term) => `background:${term.value}`);
+}
+
+function findTerms(text: string): PhraseMatch<string>[] {
+  return findPhrases(splitStems(text), CATEGORY_BY_TERM);
+}
+
+/** True when neither category keeps its own polarity: "not approved", "losses fall". */
+function isCompound(firstCategory: string, secondCategory: string): boolean {
+  return (
+    MODIFIER_CATEGORIES.has(firstCategory) ||
+    (ADVERSE_CATEGORIES.has(firstCategory) && TREND_CATEGORIES.has(secondCategory)) ||
+    (firstCategory === 'fall' && secondCategory === 'enforcement')
+  );
 }
 
 function areClose(first: PhraseMatch<string>, second: PhraseMatch<string>): boolean {

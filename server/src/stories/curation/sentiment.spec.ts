@@ -7,6 +7,8 @@ describe('scoreSentiment', () => {
     'Hotel chain starts accepting bitcoin',
     'Staking startup raises $12M in seed round',
     'SEC drops its lawsuit against Kraken',
+    'XRP fund outflows end',
+    'Litecoin climbs despite fraud lawsuit',
     'Nigeria lifts ban on crypto trading',
   ])('scores "%s" as bullish', (title) => {
     expect(scoreSentiment(title)).toBeGreaterThanOrEqual(0.15);
@@ -17,6 +19,8 @@ describe('scoreSentiment', () => {
     'Lending market hacked for $40 million',
     'Regulator sues stablecoin issuer',
     'Ether ETF outflows surge',
+    'Litecoin sinks after record rally',
+    'Exploit crashes governance token',
   ])('scores "%s" as bearish', (title) => {
     expect(scoreSentiment(title)).toBeLessThanOrEqual(-0.15);
   });

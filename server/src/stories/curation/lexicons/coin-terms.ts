@@ -104,10 +104,10 @@ export const COIN_CONTEXT_NOUNS = new Set(
 export const COIN_CONTEXT_VERBS = new Set(
   parseList(`
     acquires, activates, adds, announces, becomes, breaks, climbs, completes, crashes, decreases,
-    down, drops, expands, eyes, faces, falls, gains, gets, halts, hits, integrates, introduces,
-    joins, jumps, launches, leads, outperforms, partners, plans, plummets, plunges, proposes,
-    raises, rallies, reaches, rebrands, recovers, releases, rises, secures, slides, soars, suffers,
-    surges, taps, to, tumbles, unveils, up, wins
+    dips, down, drops, expands, eyes, faces, falls, gains, gets, halts, hits, integrates,
+    introduces, joins, jumps, launches, leads, outperforms, partners, plans, plummets, plunges,
+    proposes, raises, rallies, reaches, rebounds, rebrands, recovers, releases, rises, secures,
+    sinks, slides, slips, slumps, soars, suffers, surges, taps, to, tumbles, unveils, up, wins
   `),
 );
 

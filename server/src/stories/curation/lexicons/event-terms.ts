@@ -81,6 +81,23 @@ export const DECISION_PATTERN = compileTerms(`
   (closes|drops|ends) (\\w+ )*(appeal|case|investigation|lawsuit|probe)
 `);
 
+const HOST_CHAIN_PATTERN = compileTerms(`
+  avalanche, bitcoin, bnb( smart)?( chain)?, bsc, btc, cardano, dogecoin, eth, ethereum, hedera,
+  polkadot, polygon, sol, solana, stellar, sui, ton, tron, xrp( ledger)?, xrpl
+`);
+
+const PROJECT_TYPE_PATTERN = compileTerms(`
+  aggregator, amm, apps?, atm, based(?! et[fp]), bot, casino, company, dapp, defi, dex,
+  exchange(?! traded), firm, game, l2, launchpad, layer 2, lender, lending, liquid staking,
+  marketplace, meme ?coin, miner, mining (company|firm|pool), nft, perps?, platform, project,
+  rollup, startup, trading bot, (re)?staking (platform|pool|protocol), wallet, yield
+`);
+
+/** A coin's name that only qualifies another subject: "Solana DEX", "Bitcoin miner". */
+export const THIRD_PARTY_PATTERN = new RegExp(
+  `${HOST_CHAIN_PATTERN.source} ${PROJECT_TYPE_PATTERN.source}`,
+);
+
 /** Wording that marks a headline as something other than the first report of a fact. */
 export const NON_REPORT_PATTERNS = {
   question: compileTerms('^(are|can|did|does|has|is|was), how, what, when, whether, why'),

@@ -13,12 +13,15 @@ export const STOP_WORDS = parseList(`
 
 /** Words so frequent in crypto headlines that sharing one says little. */
 export const GENERIC_WORDS = parseList(`
-  altcoin, analyst, announce, asset, big, bitcoin, blockchain, boost, bullish, ceo, coin, community,
-  company, crypto, cryptocurrency, dao, data, day, defi, digital, ecosystem, ethereum, exchange,
-  fall, finance, firm, first, foundation, founder, growth, high, hit, holder, hour, investor, key,
-  labs, latest, major, make, market, massive, month, move, network, new, next, plan, platform,
-  potential, price, project, protocol, rise, see, show, strategic, time, today, token, top, trader,
-  trading, user, week, year
+  aim, altcoin, analyst, announce, asset, become, big, bitcoin, blockchain, bold, boost, bring,
+  bullish, ceo, chair, coin, come, community, company, crucial, crypto, cto, dao, data, day, defi,
+  digital, ecosystem, epic, era, ethereum, exchange, expect, expert, face, fall, finally, finance,
+  firm, first, foundation, founder, giant, go, goes, growth, happen, high, hit, holder, hour, huge,
+  impact, important, industry, investor, issuer, key, know, labs, latest, major, make, mark, market,
+  massive, mean, milestone, month, move, network, new, news, next, official, officially, plan,
+  platform, popular, possible, potential, prepare, price, project, protocol, reach, ready, receive,
+  rise, see, set, show, signal, significant, significantly, soon, spark, strategic, take, time,
+  today, token, top, trader, trading, trigger, update, user, week, year
 `);
 
 /** Words that several unrelated stories share on most days. */
@@ -26,73 +29,113 @@ export const TOPIC_WORDS = parseList(`
   above, ai, below, etf, fund, meme, memecoin, mining, nft, spot, stablecoin, us, wallet, web3, whale
 `);
 
-/** Phrases that count as one term, because sharing one of their words implies sharing the rest. */
-export const FIXED_PHRASES = parseList(`
-  arthur hayes, axie infinity, bored ape yacht club, cathie wood, central bank, changpeng zhao,
-  charles hoskinson, donald trump, el salvador, elon musk, european central bank, federal reserve,
-  gary gensler, goldman sachs, hong kong, justin sun, market cap, michael saylor, morgan stanley,
-  mt gox, north korea, open interest, peter brandt, peter schiff, quantum computing, raoul pal,
-  robert kiyosaki, sam bankman fried, smart contract, south korea, standard chartered,
-  vitalik buterin, wall street, white house, world liberty financial
-`);
+/** Wording that a word list cannot unify, as a pattern and its replacement. */
+export const REWRITE_RULES: [RegExp, string][] = [
+  [/\blayer[- ]?([123])s?\b/gi, 'L$1'],
+  [/\bchapter 11\b/gi, 'bankruptcy'],
+  // "Drops its lawsuit" is a reversal, not a price fall.
+  [
+    /\b(?:abandon(?:s|ed)?|close[sd]?|drop(?:s|ped)?|end(?:s|ed)?|withdraws?)(?= (?:(?!after |amid |as |following |on )[a-z'’-]+ ){0,3}(?:appeal|case|charges|investigation|lawsuit|probe|suit)\b)/gi,
+    'dismiss',
+  ],
+];
 
 /** Each group is compared as its first term. */
 export const SYNONYM_GROUPS = [
-  'approve, approval, green light, greenlight, authorize, nod, pass',
-  'bankruptcy, bankrupt, chapter 11, insolvency',
-  'bill, law, legislation',
+  'accuse, accusation, allege, allegation',
+  'adopt, adoption, embrace',
+  'agree, agreement, deal',
+  'allow, enable, let, permit',
+  'announce, announcement, disclose, reveal',
+  'appoint, appointment, hire',
+  'approve, approval, green light, greenlight, authorize, authorization, nod, pass, vote in favor',
+  'arrest, detain, detention',
+  'ban, outlaw, prohibit',
+  'bankruptcy, bankrupt, insolvency',
+  'bill, act, law, legislation',
   'bitcoin, btc',
-  'bnb, binance coin',
-  'buy, acquire, acquisition, bought, purchase',
-  'cardano, ada',
-  'crackdown, crack down',
-  'china, chinese',
+  'bug, flaw, glitch, vulnerability',
+  'burn, destroy',
+  'buy, accumulate, acquire, acquisition, bought, purchase, scoop up, snap up',
+  'cancel, call off, scrap',
+  'ceo, boss, chief, chief executive, exec, executive',
+  'chair, chairman',
   'compensate, compensation, refund, reimburse, repay, repayment',
+  'complete, completion, conclude, finalize, finish',
+  'concern, fear, worry',
+  'crackdown, crack down',
+  'criticize, blast, mock, slam',
+  'crypto, cryptocurrency, digital asset',
   'cut, reduce, reduction, slash',
   'delay, postpone, defer, push back, reschedule',
-  'dogecoin, doge',
-  'doj, justice department, department of justice',
-  'end, discontinue, phase out, shut down, shutter, wind down, cease, close, terminate',
+  'delist, remove, removal',
+  'developer, dev',
+  'distribute, distribution',
+  'donate, donation',
+  'end, discontinue, exit, phase out, shut down, shutdown, shutter, sunset, wind down, cease, close, terminate',
+  'etf, exchange traded fund',
   'ethereum, eth, ether',
   'expand, expansion',
   'explore, consider, eye, mull, weigh',
-  'fall, crash, decline, dip, drop, fell, plummet, plunge, sink, slide, slip, slump, tumble',
+  'extradite, extradition',
+  'fall, crash, decline, dip, dive, drop, fell, plummet, plunge, sink, slide, slip, slump, tank, tumble',
   'file, apply, application, filing, submit',
-  'germany, german',
-  'hack, attack, attacker, breach, exploit, hacker',
-  'halt, freeze, pause, suspend, suspension',
-  'india, indian',
+  'fine, penalty',
+  'founder, co founder, cofounder, creator',
+  'government, govt',
+  'guilty, convict, conviction',
+  'hack, attack, attacker, breach, compromise, exploit, exploiter, hacker, heist',
+  'halt, disable, freeze, froze, frozen, pause, suspend, suspension',
+  'hint, tease',
   'integrate, integration',
   'invest, investment',
-  'investigate, investigation, probe',
-  'launch, debut, go live, goes live, introduce, release, roll out, rollout, unveil',
+  'investigate, inquiry, investigation, probe',
+  'judge, court',
+  'launch, activate, activation, debut, deploy, go live, goes live, introduce, now live, release, roll out, rollout, unveil',
+  'largest, biggest',
+  'layoff, job cut, laid off, lay off',
+  'license, licence',
+  'liquidate, liquidation',
+  'lose, lost',
+  'low, lowest',
   'memecoin, meme coin, meme token',
   'merge, merger',
   'migrate, migration, transition',
+  'outage, downtime, offline',
   'partner, collaborate, collaboration, join forces, partnership, alliance, tap, team up',
+  'pay, paid, payment',
   'predict, prediction, forecast',
+  'prison, jail',
+  'profit, earnings',
+  'program, initiative, programme',
   'propose, proposal',
-  'raise, secure',
+  'raise, funding round, fundraise, secure',
+  'rebrand, rename',
   'record, all time high, ath, historic high, record high',
-  'reject, deny, denied, rejection, veto',
-  'resign, resignation, step down',
+  'register, registration',
+  'regulator, regulatory, watchdog',
+  'reject, deny, denied, rejection, veto, vote against, vote down',
+  'resign, quit, resignation, step down',
   'resume, reopen, restart, restore',
-  'revise, adjust, amend, change',
+  'revise, adjust, amend, amendment, change',
   'rise, climb, gain, jump, rally, rose, skyrocket, soar, spike, surge',
-  'russia, russian',
+  'scam, fraud, fraudulent, scammer',
   'sell, dump, offload, sale, sold',
   'settle, settlement',
-  'shiba, shib, shiba inu',
-  'solana, sol',
-  'south korea, south korean',
-  'start, begin, commence',
+  'staff, employee, workforce',
+  'start, begin, commence, kick off',
   'steal, drain, stole, stolen, theft',
   'strategy, microstrategy',
-  'sue, lawsuit, sued',
-  'tether, usdt',
+  'sue, lawsuit, sued, suing, suit',
+  'surpass, exceed, flip, outpace, overtake',
+  'test, experiment, pilot',
   'transfer, send, sent, shift',
-  'tron, trx',
-  'us, united states',
+  'twitter, x',
+  'us, united states, usa',
+  'user, client, customer',
+  'warn, alert, beware, caution',
+  'win, victory, won',
+  'withdraw, withdrawal, withdrawn, withdrew',
 ].map(parseList);
 
 /** Pairs of outcomes, written as the first terms of their synonym groups. */
@@ -114,6 +157,7 @@ export const OPPOSITE_OUTCOMES = [
   ['launch', 'end'],
   ['list', 'delist'],
   ['mint', 'burn'],
+  ['open', 'end'],
   ['profit', 'loss'],
   ['raise', 'cut'],
   ['rise', 'fall'],
@@ -124,6 +168,9 @@ export const OPPOSITE_OUTCOMES = [
 export const REVERSAL_TERMS = parseList(`
   cancel, debunk, dismiss, false, lift, not, overturn, recover, refute, reject, resume, return
 `);
+
+/** A headline with one of these reports a reaction to, or a later stage of, one with none. */
+export const FOLLOW_UP_TERMS = parseList('bail, bounty, criticize, extradite, mortem');
 
 /** Actors that do the same things, so that their headlines differ in the name alone. */
 export const ACTOR_GROUPS = [
