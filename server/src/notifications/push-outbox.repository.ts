@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { inArray, lt, sql } from 'drizzle-orm';
+import { eq, inArray, lt, sql } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../database/database.js';
 import { matchUnlockedRows } from '../database/unlocked-rows.js';
 import {
@@ -84,10 +84,19 @@ export class PushOutboxRepository {
       .where(matchUnlockedRows(pushOutbox, inArray(pushOutbox.id, ids)));
   }
 
+  /**
+   * A concurrent claim briefly locks rows that it then rejects. Skipping those would send them
+   * again, so they are awaited one at a time, which cannot deadlock.
+   */
   async deletePushes(ids: string[]): Promise<void> {
-    await this.database
+    const deletedRows = await this.database
       .delete(pushOutbox)
-      .where(matchUnlockedRows(pushOutbox, inArray(pushOutbox.id, ids)));
+      .where(matchUnlockedRows(pushOutbox, inArray(pushOutbox.id, ids)))
+      .returning({ id: pushOutbox.id });
+    const deletedIds = new Set(deletedRows.map(({ id }) => id));
+    for (const lockedId of ids.filter((id) => !deletedIds.has(id))) {
+      await this.database.delete(pushOutbox).where(eq(pushOutbox.id, lockedId));
+    }
   }
 
   async deletePushesBefore(time: Date): Promise<void> {

@@ -1,9 +1,9 @@
-import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { UsersRepository } from '../../src/account/users.repository.js';
 import { buildPriceAlert } from '../support/alerts.js';
 import { findTablesContaining } from '../support/database-search.js';
 import { type FilledAccount, setUpAccounts } from '../support/filled-account.js';
+import { runWhileLocked } from '../support/locks.js';
 
 const WRITE_ROUTES = [
   'POST /watch',
@@ -23,22 +23,12 @@ beforeEach(async () => {
   account = await fixture.fillAccount();
 });
 
-async function countBlockedQueries() {
-  const { rowCount } = await app.database.execute(sql`
-    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
-  `);
-  return rowCount;
-}
-
-/** Commits the account's deletion only once the request is waiting for one of its locks. */
-async function sendDuringDeletion<Response>(sendRequest: () => Promise<Response>) {
-  const { pendingResponse } = await app.database.transaction(async (transaction) => {
-    await app.get(UsersRepository).deleteUser(account.userId, transaction);
-    const request = { pendingResponse: sendRequest() };
-    await expect.poll(countBlockedQueries).toBe(1);
-    return request;
-  });
-  return pendingResponse;
+function sendDuringDeletion<Response>(sendRequest: () => Promise<Response>) {
+  return runWhileLocked(
+    app.database,
+    (transaction) => app.get(UsersRepository).deleteUser(account.userId, transaction),
+    sendRequest,
+  );
 }
 
 describe('a request that waits for the deletion to commit', () => {

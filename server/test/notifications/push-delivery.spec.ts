@@ -6,6 +6,7 @@ import { PushOutboxService } from '../../src/notifications/push-outbox.service.j
 import { registerPushToken, setUpAlerts } from '../support/alerts.js';
 import { advanceClock } from '../support/clock.js';
 import { getSourceHealth } from '../support/health.js';
+import { runWhileLocked } from '../support/locks.js';
 
 const fixture = setUpAlerts();
 const { app, faults, gateway } = fixture;
@@ -44,6 +45,19 @@ describe('delivery', () => {
     await deliverAfter([0, 60]);
 
     expect(gateway.pushes).toHaveLength(1);
+  });
+
+  it('deletes an accepted push that another claim has locked', async () => {
+    await fixture.fireAlert();
+    const ids = (await app.database.select().from(pushOutbox)).map(({ id }) => id);
+
+    await runWhileLocked(
+      app.database,
+      (transaction) => transaction.select().from(pushOutbox).for('update'),
+      () => app.get(PushOutboxRepository).deletePushes(ids),
+    );
+
+    expect(await app.database.$count(pushOutbox)).toBe(0);
   });
 
   it('sends 250 pushes in three requests', async () => {
