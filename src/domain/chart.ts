@@ -14,6 +14,8 @@ interface ChartFrame {
   paddingBottom: number;
   /** A value that must be in view although no point reaches it. */
   threshold?: number;
+  /** The least span of the value axis, as a fraction of the highest value. */
+  minSpanFraction?: number;
 }
 
 export interface ChartGeometry {
@@ -26,13 +28,16 @@ export interface ChartGeometry {
 /** `points` must not be empty, here and in the functions below. */
 export function buildChartGeometry(
   points: ChartPoint[],
-  { width, height, paddingTop, paddingBottom, threshold }: ChartFrame,
+  { width, height, paddingTop, paddingBottom, threshold, minSpanFraction = 0 }: ChartFrame,
 ): ChartGeometry {
   const times = points.map((point) => point.time);
   const values = points.map((point) => point.value).concat(threshold ?? []);
   const scaleTime = scaleLinear([Math.min(...times), Math.max(...times)], [0, width]).clamp(true);
+  const low = Math.min(...values);
+  const high = Math.max(...values);
+  const margin = Math.max(high * minSpanFraction - (high - low), 0) / 2;
   const scaleValue = scaleLinear(
-    [Math.min(...values), Math.max(...values)],
+    [low - margin, high + margin],
     [height - paddingBottom, paddingTop],
   );
   const getX = (point: ChartPoint): number => scaleTime(point.time);

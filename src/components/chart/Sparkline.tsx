@@ -6,7 +6,8 @@ import { buildChartGeometry } from '@/domain/chart';
 import type { ColorName } from '@/styles/tokens';
 import { ChartLine } from './ChartLine';
 
-const FRAME = { width: 56, height: 26, paddingTop: 2, paddingBottom: 2 };
+// Without a minimum span, a stablecoin's noise would look like a large move.
+const FRAME = { width: 56, height: 26, paddingTop: 2, paddingBottom: 2, minSpanFraction: 0.01 };
 const VIEW_BOX = `0 0 ${FRAME.width} ${FRAME.height}`;
 
 interface SparklineProps {

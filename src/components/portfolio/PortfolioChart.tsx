@@ -53,6 +53,10 @@ export const PortfolioChart = memo(function PortfolioChart(): ReactNode {
 });
 
 const styles = StyleSheet.create((theme) => ({
-  section: { gap: theme.spacing.xs, paddingVertical: theme.spacing.xxs },
+  section: {
+    gap: theme.spacing.xs,
+    paddingTop: theme.spacing.sm,
+    paddingBottom: theme.spacing.xxs,
+  },
   plot: { minHeight: PORTFOLIO_CHART_HEIGHT, justifyContent: 'center' },
 }));

@@ -22,7 +22,8 @@ export function Stat({ label, children }: { label: string; children: ReactNode }
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: theme.spacing.sm },
   stat: {
-    minWidth: '33%',
+    // Under a third, so that one slightly wider value does not wrap the row.
+    minWidth: '32%',
     maxWidth: '100%',
     alignItems: 'flex-start',
     gap: 2,
