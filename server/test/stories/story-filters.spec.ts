@@ -68,6 +68,7 @@ describe.each([0, 100])('GET /stories behind %i newer stories', (newerStoryCount
     [{ q: '%' }, []],
     [{ coinIds: 'ethereum', sentiment: 'bullish' }, ['Uptick']],
     [{ coinIds: 'bitcoin', sentiment: 'neutral' }, []],
+    [{ q: 'fund', sentiment: 'bearish' }, ['Dip']],
     [{ coinIds: 'bitcoin', timeframe: '24h' }, ['Rally']],
     [
       { coinIds: 'ethereum', timeframe: '7d', q: 'fund', sources: 'Beta', minImpact: 'low' },
@@ -98,6 +99,24 @@ describe('GET /stories', () => {
     await insertStory(app, { title: 'Outside', publishedAt: new Date(Date.parse(start) - 1) });
 
     expect(await listStoryTitles(app, { timeframe })).toEqual(['Inside']);
+  });
+
+  it.each([
+    ['the same day', '2026-06-15T00:00:00Z'],
+    ['the day before', '2026-06-14T23:59:59.999Z'],
+    ['an earlier week of the index', '2026-06-10T23:59:59.999Z'],
+    ['the eighth day', '2026-06-08T00:00:00.001Z'],
+    ['the ninth day', '2026-06-07T23:59:59.999Z'],
+  ])('continues from a new match to one on %s', async (_, time) => {
+    const timeMs = Date.parse(time);
+    await insertStory(app, { title: 'Monero first' });
+    await insertStories(app, 100, { publishedAt: new Date('2026-06-15T11:00:00Z') });
+    await insertStory(app, { title: 'Monero second', publishedAt: new Date(timeMs) });
+    await insertStory(app, { title: 'Monero third', publishedAt: new Date(timeMs - 1) });
+
+    const titles = await listStoryTitles(app, { q: 'monero', limit: 2 });
+
+    expect(titles).toEqual(['Monero first', 'Monero second']);
   });
 
   it('needs all of a common last word after a rare one', async () => {

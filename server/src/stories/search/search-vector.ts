@@ -1,4 +1,4 @@
-import { millisecondsInWeek, secondsInWeek } from 'date-fns/constants';
+import { daysInWeek, millisecondsInDay, secondsInDay } from 'date-fns/constants';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { stories, type StoryRow } from '../stories.tables.js';
 import { extractSearchTerms } from './search-terms.js';
@@ -13,7 +13,7 @@ export const MAX_STORED_PREFIX_LENGTH = 2;
 const WEEK_PLACEHOLDER = '#';
 
 /** A lexeme is the week, one of these markers and a value, such as `75cbitcoin`. */
-const MARKERS = { word: 'w', prefix: 'p', coin: 'c', source: 's', label: 'l' };
+const MARKERS = { word: 'w', prefix: 'p', coin: 'c', source: 's', label: 'l', day: 'd' };
 
 type LexemeKind = keyof typeof MARKERS;
 type IndexedColumns = Pick<StoryRow, 'publishedAt' | 'coinIds' | 'sourceNames' | 'sentimentLabel'>;
@@ -25,20 +25,33 @@ export function buildSearchVector(story: IndexedColumns, texts: string[]): strin
     term.slice(0, 1),
     term.slice(0, MAX_STORED_PREFIX_LENGTH),
   ]);
+  const day = Math.floor(story.publishedAt.getTime() / millisecondsInDay);
   const keys = new Set([
     ...terms.map((term) => formatKey('word', term)),
     ...prefixes.map((prefix) => formatKey('prefix', prefix)),
     ...story.coinIds.map((coinId) => formatKey('coin', coinId)),
     ...story.sourceNames.map((name) => formatKey('source', name)),
     formatKey('label', story.sentimentLabel),
+    formatKey('day', String(day % daysInWeek)),
   ]);
-  const week = Math.floor(story.publishedAt.getTime() / millisecondsInWeek) % WEEK_CYCLE_LENGTH;
+  const week = Math.floor(day / daysInWeek) % WEEK_CYCLE_LENGTH;
   return [...keys].map((key) => `${week}${key}`).join(' ');
 }
 
-/** Builds the number of whole weeks from the Unix epoch to `time`. */
-export function selectEpochWeek(time: SQLWrapper): SQL<number> {
-  return sql`floor(date_part('epoch', ${time}) / ${secondsInWeek})::integer`;
+/** Builds the number of whole days from the Unix epoch to `time`. */
+export function selectEpochDay(time: SQLWrapper): SQL<number> {
+  return sql`floor(date_part('epoch', ${time}) / ${secondsInDay})::integer`;
+}
+
+export function selectWeek(epochDay: SQL): SQL<number> {
+  return sql`(${epochDay} / ${daysInWeek})`;
+}
+
+/** Matches the stories of `epochDay`. */
+export function matchDay(epochDay: SQL): SQL {
+  const week = sql`${selectWeek(epochDay)} % ${WEEK_CYCLE_LENGTH}`;
+  const lexeme = sql`concat(${week}, ${MARKERS.day}::text, ${epochDay} % ${daysInWeek})`;
+  return sql`${stories.searchVector} @@ ${lexeme}::tsquery`;
 }
 
 /** Matches the stories of `week` that hold every word of `text`, the last as a prefix. */

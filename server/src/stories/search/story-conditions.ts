@@ -52,7 +52,8 @@ export function matchCandidates(filter: StoryFilter, week: SQL): SQL {
   const { coinIds = [], sources = [], q } = filter;
   const labels = getSentimentLabels(filter);
   const otherLexemes = and(
-    labels.length > 0 ? matchAnyLexeme('label', labels, week) : undefined,
+    // A label matches a third of all stories, so beside a word it costs more than it saves.
+    labels.length > 0 && !q ? matchAnyLexeme('label', labels, week) : undefined,
     sources.length > 0 ? matchAnyLexeme('source', sources, week) : undefined,
     q ? matchWords(q, week) : undefined,
   );

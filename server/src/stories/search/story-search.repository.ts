@@ -1,16 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import { desc, max, min, type SQL, sql } from 'drizzle-orm';
+import { desc, type SQL, sql } from 'drizzle-orm';
 import { type Database, InjectDatabase } from '../../database/database.js';
 import type { StoryFilter, StoryPageQuery } from '../stories.schemas.js';
 import { stories } from '../stories.tables.js';
+import { listAllWeeks, listNewestDays, type Periods } from './search-periods.js';
 import { extractSearchTerms } from './search-terms.js';
-import { MAX_STORED_PREFIX_LENGTH, selectEpochWeek } from './search-vector.js';
+import { MAX_STORED_PREFIX_LENGTH, selectEpochDay, selectWeek } from './search-vector.js';
 import { matchCandidates, matchContent, matchTimeRange } from './story-conditions.js';
 
 const NEWEST_FIRST = sql`${desc(stories.publishedAt)}, ${desc(stories.id)}`;
 
 /** How many stories are tested in time order for each one that a query asks for. */
-const SCANNED_STORIES_PER_MATCH = 20;
+const SCANNED_STORIES_PER_MATCH = 10;
 const PREFIX_SAMPLE_SIZE = 300;
 const COMMON_PREFIX_MATCH_COUNT = 10;
 
@@ -33,7 +34,16 @@ export class StorySearchRepository {
       return storyIds;
     }
     const candidateText = query.q && (await this.shortenCommonPrefix(query.q));
-    return this.searchWeekByWeek(query, { ...query, q: candidateText });
+    const candidateFilter = { ...query, q: candidateText };
+    const timeRange = matchTimeRange(query);
+    // The index yields all of a period's matches at once, so a filter with many tries days first.
+    if (storyIds.length > 0) {
+      const recentIds = await this.searchPeriods(listNewestDays(timeRange), query, candidateFilter);
+      if (recentIds.length === query.limit) {
+        return recentIds;
+      }
+    }
+    return this.searchPeriods(listAllWeeks(timeRange), query, candidateFilter);
   }
 
   /**
@@ -60,7 +70,7 @@ export class StorySearchRepository {
         SELECT * FROM ${stories} WHERE ${matchTimeRange(query)}
         ORDER BY ${NEWEST_FIRST} LIMIT ${scanLimit}
       ) AS stories
-      WHERE ${matchContent(query, selectEpochWeek(stories.publishedAt))}
+      WHERE ${matchContent(query, selectWeek(selectEpochDay(stories.publishedAt)))}
       ORDER BY ${NEWEST_FIRST} LIMIT ${query.limit}
     `);
   }
@@ -73,27 +83,29 @@ export class StorySearchRepository {
     return storyIds.length > 0;
   }
 
-  /** Stops at the week that fills the limit. `OFFSET 0` hides the time index from the planner. */
-  private searchWeekByWeek(query: StoryPageQuery, candidateFilter: StoryFilter): Promise<string[]> {
-    const timeRange = matchTimeRange(query);
-    const week = sql`weeks.week`;
+  /** Stops at the period that fills the limit. `OFFSET 0` hides the time index from the planner. */
+  private searchPeriods(
+    periods: Periods,
+    query: StoryPageQuery,
+    candidateFilter: StoryFilter,
+  ): Promise<string[]> {
+    const period = sql`periods.period`;
+    const week = periods.selectWeek(period);
     return this.selectIds(sql`
       SELECT matches.id
-      FROM generate_series(
-        (SELECT ${selectEpochWeek(max(stories.publishedAt))} FROM ${stories} WHERE ${timeRange}),
-        (SELECT ${selectEpochWeek(min(stories.publishedAt))} FROM ${stories} WHERE ${timeRange}),
-        -1
-      ) WITH ORDINALITY AS weeks (week, position)
+      FROM ${periods.series} WITH ORDINALITY AS periods (period, position)
       CROSS JOIN LATERAL (
         SELECT id FROM (
           SELECT id, published_at FROM ${stories}
-          WHERE ${matchCandidates(candidateFilter, week)} AND ${matchContent(query, week)}
+          WHERE ${periods.matchPeriod(period)}
+            AND ${matchCandidates(candidateFilter, week)}
+            AND ${matchContent(query, week)}
           OFFSET 0
         ) AS stories
-        WHERE ${timeRange}
+        WHERE ${matchTimeRange(query)}
         ORDER BY ${NEWEST_FIRST} LIMIT ${query.limit}
       ) AS matches
-      ORDER BY weeks.position LIMIT ${query.limit}
+      ORDER BY periods.position LIMIT ${query.limit}
     `);
   }
 
