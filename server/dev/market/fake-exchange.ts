@@ -146,6 +146,6 @@ function getPairSymbol(coin: SampleCoin): string {
   return `${coin.symbol}USDT`;
 }
 
-function formatPrice(price: number): string {
+export function formatPrice(price: number): string {
   return new Big(price).toFixed();
 }
