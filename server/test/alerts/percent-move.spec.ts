@@ -1,5 +1,7 @@
 import { sub, type Duration } from 'date-fns';
 import { describe, expect, it } from 'vitest';
+import { alertEvents } from '../../src/alerts/alerts.tables.js';
+import { PRICES_UPDATED } from '../../src/prices/prices.events.js';
 import { pricePoints } from '../../src/prices/prices.tables.js';
 import { setUpAlerts } from '../support/alerts.js';
 import { advanceClock } from '../support/clock.js';
@@ -100,5 +102,35 @@ describe('a pct_move alert of 5% over 4 h, after a fall of 10%', () => {
     await fixture.emitPrices('2700');
 
     expect(await fixture.listDirections()).toEqual(['down']);
+  });
+});
+
+describe('evaluation of pct_move alerts', () => {
+  it.each([100, 101])('reaches a coin that follows %i others in a batch', async (coinCount) => {
+    const otherCoinIds = Array.from({ length: coinCount }, (_, index) => `coin-${index}`);
+    await insertPastPrice({ hours: 4 });
+    await createMoveAlert();
+    await fixture.storePrice('3300');
+
+    await fixture.emitEvent(PRICES_UPDATED, { coinIds: [...otherCoinIds, 'ethereum'] });
+
+    expect(await fixture.listDirections()).toEqual(['up']);
+  });
+
+  it('writes one event per alert in concurrent passes', async () => {
+    await insertPastPrice({ hours: 4 });
+    await fixture.insertAlerts(300, {
+      type: 'pct_move',
+      threshold: '5',
+      windowHours: 4,
+      repeat: 'recurring',
+    });
+    await fixture.storePrice('3300');
+
+    await Promise.all(
+      Array.from({ length: 4 }, () => fixture.emitEvent(PRICES_UPDATED, { coinIds: ['ethereum'] })),
+    );
+
+    expect(await fixture.app.database.$count(alertEvents)).toBe(300);
   });
 });

@@ -59,8 +59,11 @@ export class AlertEvaluatorService {
     coinIds: string[] | undefined,
     transaction: Database,
   ): Promise<BatchResult> {
-    // `crosses` needs readings in order, so only one process evaluates a type at a time.
-    await acquireTransactionLock(transaction, `alerts:${type}`);
+    // `crosses` needs readings in order, so only one process evaluates a type at a time. A percent
+    // move has no side to keep, so its row locks are enough.
+    if (type !== 'pct_move') {
+      await acquireTransactionLock(transaction, `alerts:${type}`);
+    }
     await this.states.preferIndexScans(transaction);
     const batch = { now: new Date(), transaction };
     await this.states.endCooldowns(type, batch.now, transaction);

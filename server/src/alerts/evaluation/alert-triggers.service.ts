@@ -10,6 +10,8 @@ import { type AlertType, alertTypeEnum } from '../alerts.tables.js';
 import { AlertEvaluatorService } from './alert-evaluator.service.js';
 
 const SWEEP_INTERVAL_MS = 60_000;
+/** Percent moves cost the most, so those of more coins than this use two connections. */
+const MAX_UNSPLIT_COIN_COUNT = 50;
 
 /** Evaluates a type when its input changes. The sweep recovers whatever a lost event left due. */
 @Injectable()
@@ -34,7 +36,7 @@ export class AlertTriggersService implements OnModuleInit {
   async handlePricesUpdated({ coinIds }: PricesUpdatedEvent): Promise<void> {
     await Promise.all([
       this.evaluateAlerts('price_level', coinIds),
-      this.evaluateAlerts('pct_move', coinIds),
+      ...splitCoinIds(coinIds).map((ids) => this.evaluateAlerts('pct_move', ids)),
     ]);
   }
 
@@ -75,4 +77,11 @@ export class AlertTriggersService implements OnModuleInit {
       .announceStories()
       .catch((error: unknown) => this.logger.error({ message: 'Story fan-out failed', error }));
   }
+}
+
+function splitCoinIds(coinIds: string[]): string[][] {
+  if (coinIds.length <= MAX_UNSPLIT_COIN_COUNT) {
+    return [coinIds];
+  }
+  return [0, 1].map((remainder) => coinIds.filter((_, index) => index % 2 === remainder));
 }
