@@ -26,6 +26,8 @@ export class ApiErrorFilter implements ExceptionFilter {
     if (apiError.details.retryAfterSeconds !== undefined) {
       void reply.header('retry-after', apiError.details.retryAfterSeconds);
     }
+    // A compressed stream that fails before its first byte has already set this header.
+    void reply.removeHeader('content-encoding');
     void reply.status(apiError.statusCode).send(apiError.toBody());
   }
 }

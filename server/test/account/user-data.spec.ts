@@ -1,6 +1,8 @@
-import { hash } from 'node:crypto';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { hash, randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { dataExportSchema } from '../../src/account/user-data/user-data.schemas.js';
+import { alertEvents } from '../../src/alerts/alerts.tables.js';
+import { AlertEventsRepository } from '../../src/alerts/history/alert-events.repository.js';
 import { buildPriceAlert } from '../support/alerts.js';
 import { type FilledAccount, setUpAccounts } from '../support/filled-account.js';
 import { insertHoldings } from '../support/holdings.js';
@@ -43,6 +45,37 @@ describe('GET /me/export', () => {
       subscriptions: [{ expiresAt: '2027-01-14T12:00:00.000Z' }],
       undeliveredPushes: [{ title: expect.any(String) }, { title: expect.any(String) }],
       storyPushes: [{ createdAt: '2026-01-14T12:00:00.000Z' }],
+    });
+  });
+
+  it('holds a history of several batches', async () => {
+    const event = {
+      userId: account.userId,
+      alertId: randomUUID(),
+      type: 'whale' as const,
+      message: '900 BTC moved',
+      firedAt: new Date(),
+    };
+    await app.database.insert(alertEvents).values(Array.from({ length: 2000 }, () => event));
+
+    expect((await fixture.getExport(account)).alertEvents).toHaveLength(2001);
+  });
+
+  describe('when the history cannot be read', () => {
+    beforeEach(() => {
+      vi.spyOn(app.get(AlertEventsRepository), 'listEvents').mockRejectedValue(new Error('Failed'));
+    });
+
+    it('aborts a response that has begun', async () => {
+      const request = app.request(account).get('/me/export').set('Accept-Encoding', 'identity');
+
+      await expect(request).rejects.toMatchObject({ code: 'ECONNRESET' });
+    });
+
+    it('answers with an error while compression has sent nothing', async () => {
+      const response = await app.request(account).get('/me/export');
+
+      expect(response.body).toMatchObject({ statusCode: 500, code: 'internal_error' });
     });
   });
 

@@ -1,12 +1,8 @@
-import { Controller, Get } from '@nestjs/common';
+import type { Readable } from 'node:stream';
+import { Controller, Get, Header } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { CurrentPrincipal, type Principal } from '../../auth/access.decorators.js';
-import {
-  type DataExport,
-  dataExportSchema,
-  type DataSummary,
-  dataSummarySchema,
-} from './user-data.schemas.js';
+import { dataExportSchema, type DataSummary, dataSummarySchema } from './user-data.schemas.js';
 import { UserDataService } from './user-data.service.js';
 
 @Controller('me')
@@ -20,8 +16,9 @@ export class UserDataController {
   }
 
   @Get('export')
+  @Header('Content-Type', 'application/json; charset=utf-8')
   @ApiOkResponse({ standardSchema: dataExportSchema })
-  exportData(@CurrentPrincipal() { userId }: Principal): Promise<DataExport> {
-    return this.userData.buildExport(userId);
+  exportData(@CurrentPrincipal() { userId }: Principal): Promise<Readable> {
+    return this.userData.streamExport(userId);
   }
 }

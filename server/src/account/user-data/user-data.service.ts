@@ -1,4 +1,5 @@
-import { Injectable } from '@nestjs/common';
+import { Readable } from 'node:stream';
+import { Injectable, Logger } from '@nestjs/common';
 import { AlertsService } from '../../alerts/alerts.service.js';
 import { AlertEventsService } from '../../alerts/history/alert-events.service.js';
 import { HoldingsService } from '../../holdings/holdings.service.js';
@@ -9,6 +10,8 @@ import type { DataExport, DataSummary } from './user-data.schemas.js';
 
 @Injectable()
 export class UserDataService {
+  private readonly logger = new Logger(UserDataService.name);
+
   constructor(
     private readonly repository: UserDataRepository,
     private readonly users: UsersService,
@@ -22,8 +25,29 @@ export class UserDataService {
     return this.repository.countRows(userId);
   }
 
+  /** Returns the JSON text of a `DataExport`. It is a stream because the alert history is unbounded. */
+  async streamExport(userId: string): Promise<Readable> {
+    const chunks = this.appendAlertEvents(
+      JSON.stringify(await this.getBoundedData(userId)),
+      userId,
+    );
+    return Readable.from(chunks, { objectMode: false }).on('error', (error) =>
+      this.logger.error({ message: 'Export failed', error }),
+    );
+  }
+
+  private async *appendAlertEvents(objectJson: string, userId: string): AsyncGenerator<string> {
+    yield `${objectJson.slice(0, -1)},"alertEvents":[`;
+    let separator = '';
+    for await (const events of this.alertEvents.readEventBatches(userId)) {
+      yield separator + events.map((event) => JSON.stringify(event)).join(',');
+      separator = ',';
+    }
+    yield ']}';
+  }
+
   /** Leaves out only credentials: session token hashes and Apple's refresh token. */
-  async buildExport(userId: string): Promise<DataExport> {
+  private async getBoundedData(userId: string): Promise<Omit<DataExport, 'alertEvents'>> {
     return {
       exportedAt: new Date().toISOString(),
       user: await this.users.getUser(userId),
@@ -31,7 +55,6 @@ export class UserDataService {
       watchItems: await this.watchlist.listItems(userId),
       holdings: await this.holdings.listHoldings(userId),
       alerts: await this.alerts.listAlerts(userId),
-      alertEvents: await this.alertEvents.listEvents(userId),
       sessions: await this.repository.listSessions(userId),
       subscriptions: await this.repository.listSubscriptions(userId),
       undeliveredPushes: await this.repository.listUndeliveredPushes(userId),

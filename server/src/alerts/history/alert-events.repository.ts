@@ -8,14 +8,14 @@ import { type AlertEventRow, alertEvents } from '../alerts.tables.js';
 export class AlertEventsRepository {
   constructor(@InjectDatabase() private readonly database: Database) {}
 
-  listEvents(userId: string, { cursor, limit }: Partial<PageQuery> = {}): Promise<AlertEventRow[]> {
+  listEvents(userId: string, { cursor, limit }: PageQuery): Promise<AlertEventRow[]> {
     const isAfterCursor = matchAfterCursor(alertEvents.firedAt, alertEvents.id, cursor);
-    const query = this.database
+    return this.database
       .select()
       .from(alertEvents)
       .where(and(eq(alertEvents.userId, userId), isAfterCursor))
-      .orderBy(desc(alertEvents.firedAt), desc(alertEvents.id));
-    return limit === undefined ? query : query.limit(limit);
+      .orderBy(desc(alertEvents.firedAt), desc(alertEvents.id))
+      .limit(limit);
   }
 
   async findEvent(userId: string, id: string): Promise<AlertEventRow | undefined> {

@@ -5,14 +5,24 @@ import type { AlertEvent } from '../alerts.schemas.js';
 import type { AlertEventRow } from '../alerts.tables.js';
 import { AlertEventsRepository } from './alert-events.repository.js';
 
+const EXPORT_BATCH_SIZE = 1000;
+
 @Injectable()
 export class AlertEventsService {
   constructor(private readonly repository: AlertEventsRepository) {}
 
-  /** Returns all of the user's events, newest first. */
-  async listEvents(userId: string): Promise<AlertEvent[]> {
-    const rows = await this.repository.listEvents(userId);
-    return rows.map(toAlertEvent);
+  /** Yields all of the user's events, newest first, in batches that are never empty. */
+  async *readEventBatches(userId: string): AsyncGenerator<AlertEvent[]> {
+    let cursor: PageQuery['cursor'];
+    while (true) {
+      const rows = await this.repository.listEvents(userId, { cursor, limit: EXPORT_BATCH_SIZE });
+      const lastRow = rows.at(-1);
+      if (lastRow === undefined) {
+        return;
+      }
+      yield rows.map(toAlertEvent);
+      cursor = { time: lastRow.firedAt, id: lastRow.id };
+    }
   }
 
   async getEventPage(userId: string, { cursor, limit }: PageQuery): Promise<Page<AlertEvent>> {
