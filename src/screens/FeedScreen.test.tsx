@@ -51,13 +51,17 @@ describe('Feed', () => {
     expect(screen.getByLabelText('Down 10.00%')).toBeOnTheScreen();
   });
 
-  it('tags the ticker when a price is over two minutes old', async () => {
+  it('tags each ticker price that is over two minutes old', async () => {
     const updatedAt = new Date(Date.now() - 180_000).toISOString();
-    serveCoins(buildCoin({ updatedAt }));
+    serveCoins(
+      buildCoin(),
+      buildCoin({ id: 'solana', symbol: 'SOL', updatedAt }),
+      buildCoin({ id: 'cardano', symbol: 'ADA', updatedAt }),
+    );
 
     await renderApp();
 
-    expect(await screen.findByText('Delayed')).toBeOnTheScreen();
+    expect(await screen.findAllByText('Delayed')).toHaveLength(2);
   });
 
   it('loads the next page at the end of the list', async () => {

@@ -3,13 +3,10 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
-import { PriceStatusBadge } from '@/components/market/PriceStatusBadge';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { selectLeadingCoins } from '@/domain/leading-coins';
 import { useCoinList } from '@/hooks/market/useCoins';
-import { useIsPriceDelayed, useLiveCoins } from '@/hooks/market/useLiveCoin';
-import type { Coin } from '@/services/api/schema';
 import { Marquee } from './Marquee';
 import { TickerItem } from './TickerItem';
 
@@ -46,7 +43,6 @@ export function TickerStrip(): ReactNode {
   }
   return (
     <View style={styles.strip}>
-      <DelayedTag coins={coins} />
       <Marquee>
         {coins.map((coin) => (
           <TickerItem key={coin.id} coin={coin} />
@@ -62,20 +58,6 @@ export function TickerStrip(): ReactNode {
   );
 }
 
-function DelayedTag({ coins }: { coins: Coin[] }): ReactNode {
-  const updateTimes = useLiveCoins(coins).map((coin) => coin.updatedAt);
-  const [oldestUpdateTime] = updateTimes.sort();
-  const isDelayed = useIsPriceDelayed(oldestUpdateTime);
-  if (!isDelayed) {
-    return null;
-  }
-  return (
-    <View style={styles.delayedTag}>
-      <PriceStatusBadge isDelayed />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create((theme) => ({
   strip: {
     minHeight: 36,
@@ -86,5 +68,4 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.border,
   },
   placeholder: { paddingHorizontal: theme.spacing.gutter },
-  delayedTag: { paddingLeft: theme.spacing.gutter, paddingRight: theme.spacing.xs },
 }));
