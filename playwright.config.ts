@@ -58,6 +58,7 @@ export default defineConfig({
     { name: 'accessibility', testMatch: 'accessibility.spec.ts' },
     // The flows share one market, whose prices they pin.
     { name: 'flows', testIgnore: 'accessibility.spec.ts', workers: 1 },
+    { name: 'benchmark', testMatch: 'launch.bench.ts', timeout: 600_000 },
   ],
   timeout: 60_000,
   expect: { timeout: 15_000 },

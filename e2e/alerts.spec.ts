@@ -65,6 +65,7 @@ test('acceptance 7: an alert above $3,000 fires when ETH reaches $3,010', async 
   await market.pinPrice('ethereum', 3010);
 
   await expect(app.getText('ETH rose above $3,000 and is now $3,010')).toBeVisible();
+  await app.getButton('Dismiss notification').click();
   await expect(app.getText('Triggered')).toBeVisible();
   await alerts.selectOption('History');
   await expect(app.getButton(/^ETH rose above \$3,000 .* at \$3,010\.00/)).toBeVisible();
